@@ -21,3 +21,7 @@ func LoadDefinition() (*openapi3.T, error) {
 	}
 	return definition, nil
 }
+
+// ValidatedBodyKey is the fiber.Ctx local from which the generated handlers bind a request body
+// that has already been decoded and validated.
+const ValidatedBodyKey = validatedBodyLocalsKey

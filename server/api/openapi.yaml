@@ -165,7 +165,8 @@ paths:
       description: |
         The newest `updatedAt` wins, and the stored version wins a tie. When `baseUpdatedAt` is not
         the stored `updatedAt` and the bodies differ, the losing body joins `conflictVersions`.
-        Repeating a request changes nothing. Errors: `entitlement_required`, `note_limit_reached`.
+        Repeating a request changes nothing. Errors: `entitlement_required`, `note_limit_reached`,
+        `conflict_limit_reached` (the note already has 20 conflict versions).
       requestBody:
         required: true
         content:
@@ -183,13 +184,16 @@ paths:
       summary: Replace a note with a tombstone, even when the server never saw the note.
       description: |
         A stored body that the deleting device never saw joins the tombstone's `conflictVersions`.
-        Errors: `entitlement_required`.
+        Errors: `entitlement_required`, `conflict_limit_reached`.
       parameters:
         - $ref: '#/components/parameters/DeletionTime'
         - name: baseUpdatedAt
           in: query
           description: The `updatedAt` of the last server version that the device saw, if any.
           schema: { type: string, format: date-time }
+        - name: editId
+          in: query
+          schema: { $ref: '#/components/schemas/EditId' }
       responses:
         '200':
           description: The tombstone, or the stored note when that is newer.
@@ -413,7 +417,7 @@ components:
         | 401 | unauthenticated, session_expired, account_deleted |
         | 403 | entitlement_required |
         | 404 | not_found, verse_not_found |
-        | 409 | note_limit_reached, set_limit_reached, receipt_already_claimed |
+        | 409 | note_limit_reached, set_limit_reached, conflict_limit_reached, receipt_already_claimed |
         | 413 | request_too_large |
         | 422 | receipt_invalid, receipt_wrong_app, receipt_wrong_product, receipt_test_purchase, receipt_canceled, receipt_refunded |
         | 429 | rate_limited |
@@ -437,6 +441,7 @@ components:
         - verse_not_found
         - note_limit_reached
         - set_limit_reached
+        - conflict_limit_reached
         - receipt_already_claimed
         - request_too_large
         - receipt_invalid
@@ -547,6 +552,16 @@ components:
           format: date-time
           nullable: true
           description: The `updatedAt` of the server version that the edit started from; null for a new note.
+        editId: { $ref: '#/components/schemas/EditId' }
+
+    EditId:
+      type: string
+      minLength: 1
+      maxLength: 64
+      description: |
+        Shared by the consecutive writes that one device makes to a note until one is acknowledged.
+        Writes with the same `editId` never conflict with each other, so an edit made after a lost
+        response replaces the device's own earlier text.
 
     Note:
       type: object
@@ -566,12 +581,13 @@ components:
 
     ConflictVersion:
       type: object
-      required: [id, body, updatedAt]
+      required: [id, body, figureId, updatedAt]
       properties:
         id:
           type: string
           description: Assigned by the server; names the version when it is dismissed.
         body: { type: string, maxLength: 10000 }
+        figureId: { type: string, nullable: true }
         updatedAt: { type: string, format: date-time }
 
     StudySetInput:

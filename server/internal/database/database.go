@@ -1,0 +1,93 @@
+// Package database opens the MySQL connection pool.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"database/sql/driver"
+	"errors"
+	"fmt"
+	"net"
+	"time"
+
+	"github.com/go-sql-driver/mysql"
+	gormmysql "gorm.io/driver/mysql"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const (
+	poolSize              = 25
+	connectionMaxLifetime = 30 * time.Minute
+	// Each connection prepares its own copy, and MySQL allows 16,382 in total by default.
+	maxPreparedStatements = 100
+)
+
+// Open connects to the database that databaseURL names.
+func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
+	driverConfig, err := parseURL(databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	pool, err := openPool(ctx, driverConfig)
+	if err != nil {
+		return nil, err
+	}
+
+	db, err := gorm.Open(gormmysql.New(gormmysql.Config{Conn: pool, SkipInitializeWithVersion: true}), &gorm.Config{
+		// GORM's logger and MySQL's duplicate-key message both quote values. Callers log the
+		// returned errors instead.
+		Logger:                 logger.Discard,
+		TranslateError:         true,
+		PrepareStmt:            true,
+		PrepareStmtMaxSize:     maxPreparedStatements,
+		SkipDefaultTransaction: true,
+		NowFunc:                func() time.Time { return time.Now().UTC() },
+	})
+	if err != nil {
+		return nil, errors.Join(fmt.Errorf("initialize GORM: %w", err), pool.Close())
+	}
+	return db, nil
+}
+
+// Ping checks that MySQL answers.
+func Ping(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.PingContext(ctx)
+}
+
+// Close closes the pool behind db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+// IsConnectionError reports whether err means that a server was unreachable, dropped the
+// connection or timed out.
+func IsConnectionError(err error) bool {
+	_, isNetworkError := errors.AsType[net.Error](err)
+	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, mysql.ErrInvalidConn)
+}
+
+func openPool(ctx context.Context, driverConfig *mysql.Config) (*sql.DB, error) {
+	connector, err := mysql.NewConnector(driverConfig)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
+	}
+	pool := sql.OpenDB(connector)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxLifetime(connectionMaxLifetime)
+
+	if err := pool.PingContext(ctx); err != nil {
+		err = fmt.Errorf("cannot connect to MySQL at %s (DATABASE_URL): %w", driverConfig.Addr, err)
+		return nil, errors.Join(err, pool.Close())
+	}
+	return pool, nil
+}
