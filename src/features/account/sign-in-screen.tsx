@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+
+export function SignInScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="SignInScreen" />
+    </Screen>
+  );
+}
