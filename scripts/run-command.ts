@@ -1,0 +1,16 @@
+import { spawnSync } from 'node:child_process';
+
+/** Runs a command with inherited output, and exits this process when it fails. */
+export function runCommand(
+  command: string,
+  args: string[],
+  env: Record<string, string> = {},
+): void {
+  const { status, error } = spawnSync(command, args, {
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+  });
+  if (error)
+    console.error(`cannot run "${command}": is it installed and on PATH? (${error.message})`);
+  if (status !== 0) process.exit(status ?? 1);
+}

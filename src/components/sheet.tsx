@@ -1,0 +1,120 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radii, spacing } from '@/theme';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  /** Called after the user has dismissed the sheet. The caller then unmounts it. */
+  onClose: () => void;
+}
+
+const ANIMATION = { duration: 220 };
+
+/** A bottom sheet as tall as its content, visible for as long as it is mounted. */
+export function Sheet({ title, children, footer, onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const closeSheet = (): void => sheetRef.current?.close();
+  const marginHorizontal = Math.max(0, (windowWidth - layout.maxContentWidth) / 2);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <BottomSheet
+          ref={sheetRef}
+          enablePanDownToClose
+          // An accessible container would hide its children from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          topInset={insets.top + spacing.xl}
+          style={{ marginHorizontal }}
+          handleComponent={null}
+          backgroundComponent={SheetBackground}
+          backdropComponent={SheetBackdrop}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView stickyHeaderIndices={[0]}>
+            <View>
+              <View style={styles.header}>
+                <AppText variant="heading" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('close')} onPress={closeSheet} />
+              </View>
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {children}
+              {footer}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('dismiss')}
+    />
+  );
+}
+
+const sheetTop = {
+  borderTopLeftRadius: radii.sheet,
+  borderTopRightRadius: radii.sheet,
+  backgroundColor: colors.surfaceLow,
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  background: { ...sheetTop, boxShadow: `0 -1px 0 ${colors.border}` },
+  header: {
+    ...sheetTop,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingLeft: layout.screenPadding,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: layout.screenPadding },
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import type { VerseRef } from '@/dataset/types';
+import { formatVerseRef } from '@/dataset/verse-ref';
+import { spacing } from '@/theme';
+
+import { PassageSheet } from './passage-sheet';
+
+interface VerseChipProps {
+  verseRef: VerseRef;
+  hasIcon?: boolean;
+}
+
+/** A reference that opens its passage in a sheet. */
+export function VerseChip({ verseRef, hasIcon = true }: VerseChipProps): ReactElement {
+  const { t } = useTranslation('verse');
+  const [isOpen, setIsOpen] = useState(false);
+  const reference = formatVerseRef(verseRef);
+  return (
+    <View style={styles.chip}>
+      <Chip
+        label={reference}
+        aria-label={t('read', { reference })}
+        icon={hasIcon ? 'book-outline' : undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <PassageSheet verseRef={verseRef} onClose={() => setIsOpen(false)} />}
+    </View>
+  );
+}
+
+interface VerseChipListProps {
+  verseRefs: VerseRef[];
+  hasIcon?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function VerseChipList({ verseRefs, hasIcon, style }: VerseChipListProps): ReactElement {
+  return (
+    <View style={[styles.list, style]}>
+      {verseRefs.map((verseRef) => (
+        <VerseChip key={formatVerseRef(verseRef)} verseRef={verseRef} hasIcon={hasIcon} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
