@@ -99,3 +99,38 @@ export async function openAppAsScholar(page: Page, email?: string): Promise<Cred
   await expectPremium(page, true);
   return credentials;
 }
+
+/** Starts on the Account tab or the Paywall. */
+export async function setStoreBehavior(
+  page: Page,
+  label: 'Success' | 'Cancel' | 'Failure' | 'Store unavailable',
+): Promise<void> {
+  await page.getByTestId('dev-panel-handle').tap();
+  await page.getByRole('radio', { name: label }).tap();
+  await expect(page.getByRole('radio', { name: label })).toBeHidden();
+}
+
+/** Makes the app's requests to `path` receive an error response, until `page.unrouteAll()`. */
+export async function refuseRequests(
+  page: Page,
+  path: string,
+  {
+    status,
+    code,
+    retryAfterSeconds = 0,
+  }: { status: number; code: string; retryAfterSeconds?: number },
+): Promise<void> {
+  const headers = {
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Expose-Headers': 'Retry-After',
+    'Retry-After': String(retryAfterSeconds),
+  };
+  await page.route(SERVER_URL + path, (route) =>
+    route.fulfill({ status, headers, json: { code, message: code } }),
+  );
+}
+
+/** Makes the app's requests to `path` fail without a response, until `page.unrouteAll()`. */
+export async function dropRequests(page: Page, path: string): Promise<void> {
+  await page.route(SERVER_URL + path, (route) => route.abort());
+}

@@ -109,25 +109,30 @@ export class EntitlementStore {
     clearTimeout(this.retryTimeoutId);
     const { http } = this.session;
     const { pendingReceipt } = this.state.getState();
-    if (pendingReceipt !== null) await this.verifyReceipt(http, pendingReceipt);
-    const errorCode = await this.fetchStatus(http);
+    const isConfirmed = pendingReceipt !== null && (await this.verifyReceipt(http, pendingReceipt));
+    const errorCode = isConfirmed ? null : await this.fetchStatus(http);
 
     if (errorCode === null && !selectIsConfirming(this.state.getState())) this.retryCount = 0;
     else this.scheduleRetry();
     return errorCode;
   }
 
-  /** The receipt stays pending unless the server confirms it or rejects it with a `receipt_` code. */
-  private async verifyReceipt(http: AxiosInstance, receipt: Receipt): Promise<void> {
+  /**
+   * Resolves to whether the server confirmed `receipt`. It stays pending unless the server confirms
+   * it or rejects it with a `receipt_` code.
+   */
+  private async verifyReceipt(http: AxiosInstance, receipt: Receipt): Promise<boolean> {
     try {
       const config = { method: 'POST', url: '/entitlements/verify', data: receipt };
-      const status = await requestStatus(http, config);
-      await this.saveChanges({ status, pendingReceipt: status === 'active' ? null : receipt });
+      if ((await requestStatus(http, config)) !== 'active') return false;
+      await this.saveChanges({ status: 'active', pendingReceipt: null });
+      return true;
     } catch (error) {
       const { code } = toApiError(error);
       if (code.startsWith('receipt_')) {
         await this.saveChanges({ pendingReceipt: null, rejectionCode: code });
       }
+      return false;
     }
   }
 
