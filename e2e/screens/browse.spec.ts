@@ -28,9 +28,9 @@ test('screens: books', async ({ page }) => {
   await captureScreen(page, 'books-figures');
   await tapButton(page, 'Back');
   await page.getByRole('tab', { name: 'New Testament' }).tap();
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 5000);
-  await tapButton(page, /^3 John, /);
+  await page.getByRole('button', { name: /^Matthew, / }).hover();
+  await page.mouse.wheel(0, -760);
+  await tapButton(page, /^Joel, /);
   await captureScreen(page, 'books-empty');
 });
 

@@ -2,12 +2,13 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 const MAX_SCREENSHOT_ATTEMPTS = 20;
+const HIDE_DEV_PANEL = '[data-testid=dev-panel-handle] { display: none; }';
 
 /** Takes screenshots until two in a row are equal, so that transitions have ended. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   let previous: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
-    const current = await page.screenshot({ path, animations: 'disabled' });
+    const current = await page.screenshot({ path, animations: 'disabled', style: HIDE_DEV_PANEL });
     if (previous?.equals(current)) return;
     previous = current;
   }

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -32,6 +32,8 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.lg;
   const closeSheet = (): void => sheetRef.current?.close();
   const marginHorizontal = Math.max(0, (windowWidth - layout.maxContentWidth) / 2);
 
@@ -69,11 +71,24 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
                 <IconButton icon="close" label={t('close')} onPress={closeSheet} />
               </View>
             </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: footer ? footerHeight + spacing.lg : bottomPadding },
+              ]}
+            >
               {children}
-              {footer}
             </View>
           </BottomSheetScrollView>
+          {footer !== undefined && (
+            // The sheet takes its height from the scrolling content, so the footer overlaps it.
+            <View
+              style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          )}
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>
@@ -116,5 +131,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: layout.screenPadding,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surfaceLow,
+  },
   content: { paddingHorizontal: layout.screenPadding },
 });

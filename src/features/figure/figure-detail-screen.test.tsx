@@ -19,7 +19,7 @@ test('shows the name facts, role, story, era and books', async () => {
 
   for (const text of [
     ruth.transliteration,
-    `“${ruth.meaning}”`,
+    'uncertain; perhaps “friend”',
     `Hebrew · ${ruth.role}`,
     ruth.story,
     'Judges',
@@ -68,7 +68,7 @@ test('says when a figure has no relationship', async () => {
 test('opens a book from its chip', async () => {
   const { user } = await renderFigure('naomi');
 
-  await user.press(screen.getByRole('button', { name: 'Ruth' }));
+  await user.press(screen.getByLabelText('Ruth'));
 
   expect(await screen.findByText('16 figures')).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { hasNamesake } from '@/dataset/dataset';
 import { normalizeText } from '@/dataset/normalize-text';
 import type { Figure } from '@/dataset/types';
+import { formatMeaning } from '@/i18n/format-meaning';
 import { radii, sexColors, spacing } from '@/theme';
 
 import { useLanguageName } from './use-language-name';
@@ -13,7 +13,7 @@ import { useLanguageName } from './use-language-name';
 const RING_SIZE = 116;
 const MAX_FONT_SIZE = 42;
 /** The font size at which one letter would fill the ring's usable width. */
-const SINGLE_LETTER_FONT_SIZE = 168;
+const SINGLE_LETTER_FONT_SIZE = 134;
 
 function getOriginalNameFontSize(originalName: string): number {
   const letterCounts = normalizeText(originalName)
@@ -23,7 +23,6 @@ function getOriginalNameFontSize(originalName: string): number {
 }
 
 export function FigureHero({ figure }: { figure: Figure }): ReactElement {
-  const { t } = useTranslation();
   const languageName = useLanguageName(figure);
   const { border, gradient } = sexColors[figure.sex];
   const fontSize = getOriginalNameFontSize(figure.originalName);
@@ -51,7 +50,7 @@ export function FigureHero({ figure }: { figure: Figure }): ReactElement {
         </AppText>
       )}
       <AppText variant="meaning" color="accent" align="center" style={styles.meaning}>
-        {t('quoted', { text: figure.meaning })}
+        {formatMeaning(figure.meaning)}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
         {`${languageName} · ${figure.role}`}

@@ -11,11 +11,9 @@ import { Touchable } from '@/components/touchable';
 import { hasNamesake } from '@/dataset/dataset';
 import type { Relative } from '@/dataset/relatives';
 import { VerseChipList } from '@/features/verse/verse-chip';
-import { layout, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { useIsFigureLocked, useOpenFigure } from './use-open-figure';
-
-const AVATAR_SIZE = 40;
 
 /** One verse sits beside the name, and several sit under it. */
 export function RelativeCard({ relative }: { relative: Relative }): ReactElement {
@@ -29,20 +27,17 @@ export function RelativeCard({ relative }: { relative: Relative }): ReactElement
     ? t('common:figureName', { name: figure.name, disambiguator: figure.disambiguator })
     : figure.name;
   const label = useLockableLabel(t('relativeLabel', { role, name }), isLocked);
-  const hasSeveralVerses = verseRefs.length > 1;
 
+  // The touchable lies behind the content, because a verse chip cannot be nested inside it.
   return (
     <View style={[cardStyles.row, styles.card]}>
-      <Touchable
-        aria-label={label}
-        style={[styles.person, hasSeveralVerses && styles.fullWidth]}
-        onPress={() => openFigure(figure)}
-      >
-        <View>
-          <FigureAvatar figure={figure} size={AVATAR_SIZE} />
-          {isLocked && <LockBadge isOverlay />}
-        </View>
-        <View style={styles.names}>
+      <Touchable aria-label={label} style={styles.background} onPress={() => openFigure(figure)} />
+      <View aria-hidden style={styles.avatar}>
+        <FigureAvatar figure={figure} />
+        {isLocked && <LockBadge isOverlay />}
+      </View>
+      <View style={styles.content}>
+        <View aria-hidden style={[styles.names, verseRefs.length > 1 && styles.fullWidth]}>
           <AppText variant="bodyStrong">
             {figure.name}
             {isNamesake && (
@@ -53,28 +48,33 @@ export function RelativeCard({ relative }: { relative: Relative }): ReactElement
             {role}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={16} color="textMuted" />
-      </Touchable>
-      <VerseChipList
-        verseRefs={verseRefs}
-        hasIcon={false}
-        style={hasSeveralVerses && styles.indentedVerses}
-      />
+        <VerseChipList verseRefs={verseRefs} hasIcon={false} style={styles.verses} />
+      </View>
+      <View style={styles.chevron}>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexWrap: 'wrap', rowGap: 0, columnGap: spacing.sm },
-  person: {
-    flexGrow: 1,
-    flexBasis: 150,
-    minHeight: layout.minTouchSize,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  card: { gap: spacing.sm, backgroundColor: 'transparent' },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
   },
+  avatar: { marginRight: spacing.xs, pointerEvents: 'none' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  names: { flexGrow: 1, flexBasis: 104, pointerEvents: 'none' },
   fullWidth: { flexBasis: '100%' },
-  names: { flex: 1 },
-  indentedVerses: { flexShrink: 1, marginLeft: AVATAR_SIZE + spacing.md },
+  verses: { flexShrink: 1, pointerEvents: 'box-none' },
+  chevron: { pointerEvents: 'none' },
 });

@@ -10,6 +10,7 @@ import kinship from './kinship.json';
 import notes from './notes.json';
 import purchase from './purchase.json';
 import search from './search.json';
+import study from './study.json';
 import studySets from './study-sets.json';
 import sync from './sync.json';
 import teaching from './teaching.json';
@@ -30,6 +31,7 @@ export const en = {
   notes,
   purchase,
   search,
+  study,
   studySets,
   sync,
   teaching,

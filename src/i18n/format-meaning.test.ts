@@ -1,0 +1,9 @@
+import { formatMeaning } from './format-meaning';
+
+test.each([
+  ['praise', '“praise”'],
+  ['uncertain; perhaps friend', 'uncertain; perhaps “friend”'],
+  ['uncertain', 'uncertain'],
+])('formats "%s" as "%s"', (meaning, expectedText) => {
+  expect(formatMeaning(meaning)).toBe(expectedText);
+});
