@@ -1,0 +1,47 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FULL_GRAPH } from '@/features/filters/filter-graph';
+
+import type { TreeScene } from './renderer/node-appearance';
+import { TreeRenderer } from './renderer/tree-renderer';
+import { getNode, LINEAGE_X } from './tree-layout';
+import { useViewport } from './viewport/use-viewport';
+import { clampOrCenter, MAX_ZOOM, type Viewport } from './viewport/viewport';
+
+/** Most relatives are on the side of the lineage column, so the center shifts this far toward it. */
+const MAX_CENTER_SHIFT = 44;
+
+function frameFigure(figureId: string): Viewport {
+  const { x, y } = getNode(figureId);
+  return {
+    x: clampOrCenter(LINEAGE_X, x - MAX_CENTER_SHIFT, x + MAX_CENTER_SHIFT),
+    y,
+    zoom: MAX_ZOOM,
+  };
+}
+
+/** Fills its parent with a non-interactive tree that highlights `figureId` and animates to it. */
+export function FocusedTree({ figureId }: { figureId: string }): ReactElement {
+  const target = useMemo(() => frameFigure(figureId), [figureId]);
+  const { viewport, animateTo } = useViewport(target);
+  const scene = useMemo<TreeScene>(
+    () => ({
+      graph: FULL_GRAPH,
+      path: null,
+      selectedFigureId: figureId,
+      isFigureLocked: () => false,
+    }),
+    [figureId],
+  );
+
+  useEffect(() => animateTo(target, 'transition'), [animateTo, target]);
+
+  return (
+    <View aria-hidden style={styles.container}>
+      <TreeRenderer scene={scene} viewport={viewport} initialViewport={target} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'none' } });

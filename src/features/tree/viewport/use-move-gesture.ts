@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
+
+import { FLING_DURATION_MS, type ViewportController } from './use-viewport';
+import {
+  clampViewport,
+  getRestingViewport,
+  zoomAbout,
+  type CanvasSize,
+  type Position,
+} from './viewport';
+
+/** A touch that moves this far is a drag, and no longer a tap. */
+export const DRAG_THRESHOLD = 10;
+
+const MIN_FLING_SPEED = 80;
+/** A cubic ease-out starts at 3 times its mean speed, so the fling starts at the finger's speed. */
+const FLING_SECONDS_AT_RELEASE_SPEED = FLING_DURATION_MS / 1000 / 3;
+
+/** Pans with inertia, and pinches about the fingers. */
+export function useMoveGesture(controller: ViewportController, size: CanvasSize): ComposedGesture {
+  const activeGestureCount = useSharedValue(0);
+  const hasPinched = useSharedValue(false);
+
+  return useMemo(() => {
+    const { viewport, motion, animateTo, restAt } = controller;
+
+    const stopAnimation = (): void => {
+      'worklet';
+      cancelAnimation(viewport);
+      motion.set('gesture');
+    };
+
+    const startGesture = (): void => {
+      'worklet';
+      activeGestureCount.set(activeGestureCount.get() + 1);
+      stopAnimation();
+    };
+
+    const releaseIfInactive = (velocity: Position): void => {
+      'worklet';
+      if (activeGestureCount.get() > 0 || motion.get() !== 'gesture') return;
+      // Fingers leave the screen one at a time after a pinch, which the pan reports as velocity.
+      const isFling = !hasPinched.get() && Math.hypot(velocity.x, velocity.y) >= MIN_FLING_SPEED;
+      hasPinched.set(false);
+
+      const { x, y, zoom } = viewport.get();
+      const factor = isFling ? FLING_SECONDS_AT_RELEASE_SPEED / zoom : 0;
+      const target = getRestingViewport(
+        { x: x - velocity.x * factor, y: y - velocity.y * factor, zoom },
+        size,
+      );
+      if (target.x === x && target.y === y) restAt(target);
+      else animateTo(target, isFling ? 'fling' : 'transition');
+    };
+
+    const endGesture = (velocity: Position): void => {
+      'worklet';
+      activeGestureCount.set(activeGestureCount.get() - 1);
+      // A control that another finger pressed during the gesture may have started a transition.
+      stopAnimation();
+      releaseIfInactive(velocity);
+    };
+
+    const pan = Gesture.Pan()
+      .minDistance(DRAG_THRESHOLD)
+      .averageTouches(true)
+      .enableTrackpadTwoFingerGesture(true)
+      .onBegin(() => {
+        if (motion.get() === 'fling') stopAnimation();
+      })
+      .onStart(startGesture)
+      .onChange(({ changeX, changeY }) => {
+        const { x, y, zoom } = viewport.get();
+        viewport.set(clampViewport({ x: x - changeX / zoom, y: y - changeY / zoom, zoom }, size));
+      })
+      .onEnd(({ velocityX, velocityY }) => endGesture({ x: velocityX, y: velocityY }))
+      // A touch that only stopped a fling never starts, so it has no `onEnd`.
+      .onFinalize(() => releaseIfInactive({ x: 0, y: 0 }));
+
+    const pinch = Gesture.Pinch()
+      .onStart(() => {
+        hasPinched.set(true);
+        startGesture();
+      })
+      .onChange(({ focalX, focalY, scaleChange }) => {
+        const zoomed = zoomAbout({ x: focalX, y: focalY }, scaleChange, viewport.get(), size);
+        viewport.set(clampViewport(zoomed, size));
+      })
+      .onEnd(() => endGesture({ x: 0, y: 0 }));
+
+    return Gesture.Simultaneous(pan, pinch);
+  }, [controller, size, activeGestureCount, hasPinched]);
+}
