@@ -16,6 +16,8 @@ import (
 	"biblefamilytree/server/internal/config"
 	"biblefamilytree/server/internal/googleplay"
 	"biblefamilytree/server/internal/googleplay/googleplaytest"
+	"biblefamilytree/server/internal/testdb"
+	"biblefamilytree/server/internal/testproxy"
 )
 
 var storeOutage = googleplaytest.NewErrorHandler(http.StatusServiceUnavailable, "backendError")
@@ -27,16 +29,17 @@ type storeServer struct {
 	googlePlay *googleplaytest.Store
 }
 
-func startStoreServer(t *testing.T) storeServer {
+func startStoreServer(t *testing.T, options ...apitest.Option) storeServer {
 	t.Helper()
 	server := storeServer{appStore: appstoretest.NewStore(t), googlePlay: googleplaytest.NewStore(t)}
-	server.Server = apitest.NewServer(t, func(_ *config.Config, dependencies *app.Dependencies) {
+	connectStores := func(_ *config.Config, dependencies *app.Dependencies) {
 		var err error
 		dependencies.Stores.AppStore, err = appstore.NewClient(server.appStore.Config, dependencies.Now)
 		require.NoError(t, err)
 		dependencies.Stores.GooglePlay, err = googleplay.NewClient(server.googlePlay.Config, dependencies.Now)
 		require.NoError(t, err)
-	})
+	}
+	server.Server = apitest.NewServer(t, append(options, connectStores)...)
 	return server
 }
 
@@ -107,6 +110,24 @@ func TestVerifyPurchase_ActivatesInBackgroundAfterOutage(t *testing.T) {
 
 	waitForAcknowledgement(t, server.googlePlay, token)
 	assert.Equal(t, api.EntitlementStatusActive, getEntitlement(t, user).Status)
+}
+
+// This test is not parallel, because requeueing takes every unfinished purchase in the database.
+func TestVerifyPurchase_RecoversJobLostInRedisOutage(t *testing.T) {
+	proxy := testproxy.Start(t, testdb.GetRedisURL())
+	server := startStoreServer(t, func(settings *config.Config, _ *app.Dependencies) { settings.RedisURL = proxy.URL })
+	user := server.SignIn(t)
+	token := server.googlePlay.CreatePurchase(nil)
+	proxy.Interrupt()
+	response := submitReceipt(t, user, "google", token)
+	proxy.Resume()
+	require.Equal(t, api.EntitlementStatusActive, apitest.Decode[api.Entitlement](t, response).Status)
+
+	for _, task := range server.App.Billing.GetScheduledTasks() {
+		require.NoError(t, task.Run(t.Context()), task.Name)
+	}
+
+	waitForAcknowledgement(t, server.googlePlay, token)
 }
 
 func TestVerifyPurchase_ReportsLaterRejectionOnRepeat(t *testing.T) {
