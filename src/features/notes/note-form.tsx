@@ -1,0 +1,120 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { SegmentedControl } from '@/components/segmented-control';
+import { useHasPremium } from '@/features/purchase/entitlement-context';
+import { useRecordAction } from '@/features/study/shared/use-record-action';
+import { useUnsavedChanges } from '@/features/study/shared/use-unsaved-changes';
+import type { ConflictVersion, NoteInput } from '@/features/sync/study-data';
+import type { Draft } from '@/features/sync/use-draft';
+import { useNoteActions } from '@/features/sync/use-notes';
+
+import { ConflictVersionList } from './conflict-version-list';
+import { NoteBodyField } from './note-body-field';
+import { NoteEditorNotices } from './note-editor-notices';
+import { NoteFigureField } from './note-figure-field';
+import { NoteToolbar } from './note-toolbar';
+import { useNoteForm } from './use-note-form';
+
+interface NoteFormProps {
+  noteId: string;
+  initialFigureId: string | null;
+  draft: Draft<NoteInput>;
+}
+
+export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): ReactElement {
+  const { t } = useTranslation(['notes', 'study', 'common']);
+  const isReadOnly = !useHasPremium();
+  const { saveNote, deleteNote } = useNoteActions();
+  const runAction = useRecordAction();
+  const formState = useNoteForm({ noteId, initialFigureId, storedDraft: draft.draft });
+  const { form, note, input, hasChanges } = formState;
+  const { discardDialog, closeEditor } = useUnsavedChanges({
+    unsavedInput: hasChanges ? input : null,
+    draft,
+    canSave: !isReadOnly,
+  });
+  const [pane, setPane] = useState<'note' | 'versions'>('note');
+  const [writeError, setWriteError] = useState<string>();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const versionCount = note?.conflictVersions.length ?? 0;
+  const isNew = input.baseBody === null;
+  const editingTitle = t(isNew ? 'new' : 'editor.editTitle');
+
+  const goBack = (): Promise<void> => closeEditor(CommonActions.goBack());
+  const writeAndClose = (write: () => Promise<void>, successMessage: string): Promise<void> =>
+    runAction({ write, successMessage, onSuccess: goBack, onError: setWriteError });
+
+  const submitNote = (): void => {
+    setPane('note');
+    // Saving unchanged text would overwrite a newer edit from another device.
+    if (note && !hasChanges) void goBack();
+    else void form.handleSubmit(() => writeAndClose(() => saveNote(input), t('study:saved')))();
+  };
+
+  const confirmDeletion = (): void => {
+    setIsConfirmingDeletion(false);
+    void writeAndClose(() => deleteNote(input), t('editor.deleted'));
+  };
+
+  const restoreVersion = ({ body, figureId }: ConflictVersion): void => {
+    form.setValue('body', body, { shouldValidate: true });
+    form.setValue('figureId', figureId);
+    setPane('note');
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader dismissal="close" title={isReadOnly ? t('editor.readTitle') : editingTitle}>
+        {!isReadOnly && <Button isCompact label={t('common:save')} onPress={submitNote} />}
+      </ScreenHeader>
+      {versionCount > 0 && (
+        <SegmentedControl
+          options={[
+            { value: 'note', label: t('versions.noteTab') },
+            { value: 'versions', label: t('versions.versionsTab', { count: versionCount }) },
+          ]}
+          selectedValue={pane}
+          onSelect={setPane}
+        />
+      )}
+      {note && versionCount > 0 && pane === 'versions' ? (
+        <ConflictVersionList note={note} onRestore={restoreVersion} />
+      ) : (
+        <View style={styles.notePane}>
+          <NoteEditorNotices
+            formState={formState}
+            storedDraft={draft.draft}
+            isReadOnly={isReadOnly}
+            writeError={writeError}
+          />
+          <NoteFigureField control={form.control} isReadOnly={isReadOnly} />
+          <NoteBodyField control={form.control} isReadOnly={isReadOnly} autoFocus={isNew} />
+          <NoteToolbar
+            formState={formState}
+            onDelete={note && !isReadOnly ? () => setIsConfirmingDeletion(true) : undefined}
+          />
+        </View>
+      )}
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          isDestructive
+          title={t('editor.deleteTitle')}
+          message={t('editor.deleteMessage')}
+          confirmLabel={t('common:delete')}
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ notePane: { flex: 1 } });
