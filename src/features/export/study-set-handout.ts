@@ -1,6 +1,7 @@
-import { findFigure, hasNamesake } from '@/dataset/dataset';
+import { hasNamesake } from '@/dataset/dataset';
 import type { Figure } from '@/dataset/types';
 import { formatVerseRef } from '@/dataset/verse-ref';
+import { getKnownFigures } from '@/features/study-sets/known-figures';
 import { i18n } from '@/i18n';
 
 import { renderDiagram } from './diagram-markup';
@@ -40,7 +41,7 @@ function renderFigure(figure: Figure, index: number): Markup {
 }
 
 export function createStudySetHandout({ title, theme, figureIds }: ExportedStudySet): Handout {
-  const figures = figureIds.flatMap((id) => findFigure(id) ?? []);
+  const figures = getKnownFigures(figureIds);
   const label = i18n.t('export:studySet.label');
   return {
     fileName: createPdfFileName(title, label),

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import type { VerseRef } from '@/dataset/types';
+import { formatVerseRef } from '@/dataset/verse-ref';
+import { useTranslationId } from '@/features/sync/use-preferences';
+import { usePassage } from '@/features/verse/use-passage';
+import { colors, layout, radii, spacing } from '@/theme';
+
+import {
+  getTextScale,
+  getVerseFontSize,
+  scaleText,
+  VERSE_LINE_HEIGHT_RATIO,
+  type SlideSize,
+} from './slide-metrics';
+
+interface KeyVerseProps {
+  verseRef: VerseRef;
+  slideSize: SlideSize;
+}
+
+export function KeyVerse({ verseRef, slideSize }: KeyVerseProps): ReactElement {
+  const { t } = useTranslation('teaching');
+  const translation = useTranslationId().toUpperCase();
+  const { data: passage, isFetching, refetch } = usePassage(verseRef);
+  const reference = formatVerseRef(verseRef);
+  // Small phones keep the base size, because the reference is already the smallest text.
+  const referenceSize = scaleText(14, 20, Math.max(1, getTextScale(slideSize)));
+
+  if (passage === undefined) {
+    return (
+      <VerseStatus reference={reference} isLoading={isFetching} onRetry={() => void refetch()} />
+    );
+  }
+
+  const fontSize = getVerseFontSize(slideSize, passage.text.length);
+  return (
+    <View accessible style={styles.verse}>
+      <AppText variant="prose" style={{ fontSize, lineHeight: fontSize * VERSE_LINE_HEIGHT_RATIO }}>
+        {passage.text}
+      </AppText>
+      <AppText color="textMuted" style={referenceSize}>
+        {t('verseSource', { reference, translation })}
+      </AppText>
+    </View>
+  );
+}
+
+interface VerseStatusProps {
+  reference: string;
+  isLoading: boolean;
+  onRetry: () => void;
+}
+
+/** Keeps the reference prominent, so that the class can read the verse from a printed Bible. */
+function VerseStatus({ reference, isLoading, onRetry }: VerseStatusProps): ReactElement {
+  const { t } = useTranslation(['verse', 'common']);
+  return (
+    <View style={styles.status}>
+      <Icon name={isLoading ? 'book-outline' : 'cloud-offline-outline'} color="textMuted" />
+      <View accessible style={styles.statusText}>
+        <AppText variant="heading">{reference}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t(isLoading ? 'loading' : 'unavailable')}
+        </AppText>
+      </View>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
+      ) : (
+        <IconButton icon="refresh" label={t('common:retry')} color="accent" onPress={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  verse: { gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  statusText: { flex: 1 },
+  spinner: { width: layout.minTouchSize },
+});
