@@ -1,5 +1,5 @@
-import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { onlineManager, QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,6 +22,11 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, queryClient, children }: AppProvidersProps): ReactElement {
+  useEffect(
+    () => services.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [services],
+  );
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

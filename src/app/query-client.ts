@@ -4,7 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

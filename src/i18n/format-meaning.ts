@@ -1,8 +1,12 @@
 import { i18n } from './index';
 
+const CAVEAT = 'uncertain; perhaps ';
+/** Matches a meaning that describes where the name comes from instead of translating it. */
+const ORIGIN_PATTERN = /^uncertain; perhaps (from |an? \w+ name$)/;
+
 /** Quotes a name's meaning, leaving a leading caveat outside: `uncertain; perhaps “friend”`. */
 export function formatMeaning(meaning: string): string {
-  const caveat = /^uncertain(; perhaps )?/.exec(meaning)?.[0] ?? '';
-  const text = meaning.slice(caveat.length);
-  return text === '' ? caveat : caveat + i18n.t('quoted', { text });
+  if (ORIGIN_PATTERN.test(meaning)) return meaning;
+  const caveat = meaning.startsWith(CAVEAT) ? CAVEAT : '';
+  return caveat + i18n.t('quoted', { text: meaning.slice(caveat.length) });
 }
