@@ -9,7 +9,11 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // The entry that Metro resolves. The package's `main` was compiled for Reanimated 2.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+    },
     modulePathIgnorePatterns,
   };
 }

@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
-  title: { marginTop: spacing.xl },
+  title: { maxWidth: 290, marginTop: spacing.xl },
   message: { maxWidth: 340, marginTop: spacing.sm },
   action: { minWidth: 200, marginTop: spacing.xl },
 });
