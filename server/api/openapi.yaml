@@ -637,12 +637,14 @@ components:
         translationUpdatedAt:
           type: string
           format: date-time
-          x-oapi-codegen-extra-tags: { validate: 'required_with=TranslationID,excluded_without=TranslationID' }
+          x-oapi-codegen-extra-tags:
+            { validate: 'required_with=TranslationID,excluded_without=TranslationID' }
         lastViewport: { $ref: '#/components/schemas/Viewport' }
         viewportUpdatedAt:
           type: string
           format: date-time
-          x-oapi-codegen-extra-tags: { validate: 'required_with=LastViewport,excluded_without=LastViewport' }
+          x-oapi-codegen-extra-tags:
+            { validate: 'required_with=LastViewport,excluded_without=LastViewport' }
 
     ChangePage:
       type: object

@@ -38,6 +38,10 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if err := app.RedirectDriverLogs(logger); err != nil {
+		return err
+	}
 	if err := prepareDatabase(ctx, settings.DatabaseURL, translationDirectory); err != nil {
 		return err
 	}
@@ -47,7 +51,7 @@ func runServer(ctx context.Context) error {
 		Mailer: mailer,
 		Stores: fakestore.NewStores(),
 		Now:    app.GetSystemTime,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Logger: logger,
 		// The browser preview is served from another origin.
 		Middleware: []fiber.Handler{cors.New(cors.Config{ExposeHeaders: []string{fiber.HeaderRetryAfter}})},
 	})

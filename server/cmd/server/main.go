@@ -65,6 +65,9 @@ func serveAPI(ctx context.Context, variables map[string]string) error {
 	}
 
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if err := app.RedirectDriverLogs(logger); err != nil {
+		return err
+	}
 	application, err := app.New(ctx, settings, app.Dependencies{
 		Mailer: mail.NewSMTPMailer(smtpSettings, nil),
 		Stores: stores,

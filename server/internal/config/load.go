@@ -13,6 +13,10 @@ import (
 // Load fills a settings struct from variables and validates it. An error names the variable.
 func Load[Settings any](variables map[string]string) (Settings, error) {
 	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: variables})
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Settings]().FieldByName(parseErr.Name)
+		return settings, fmt.Errorf("environment variable %s is not a valid %s", getVariableName(field), parseErr.Type)
+	}
 	if err != nil {
 		return settings, err
 	}

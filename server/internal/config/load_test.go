@@ -37,7 +37,7 @@ func TestLoad_NamesMissingVariable(t *testing.T) {
 }
 
 func TestLoad_NamesInvalidVariableWithoutItsValue(t *testing.T) {
-	for _, name := range []string{"SESSION_SECRET", "TRUSTED_PROXIES"} {
+	for _, name := range []string{"SESSION_SECRET", "TRUSTED_PROXIES", "LOG_LEVEL", "SIGN_IN_CODE_HASH_COST"} {
 		variables := newRequiredVariables()
 		variables[name] = "short-value"
 

@@ -16,6 +16,7 @@ import (
 
 // getStatus maps an error code to its HTTP status. The linter checks that it is exhaustive.
 func getStatus(code api.ErrorCode) int {
+	//exhaustive:enforce
 	switch code {
 	case api.ErrorCodeInvalidRequest, api.ErrorCodeInvalidEmail,
 		api.ErrorCodeCodeIncorrect, api.ErrorCodeCodeExpired, api.ErrorCodeCodeAttemptsExceeded,

@@ -90,9 +90,19 @@ func TestRouter_KeepsSubmittedTextOutOfErrorsAndLogs(t *testing.T) {
 
 	response.RequireError(t, api.ErrorCodeInvalidRequest)
 	require.Contains(t, server.Logs.String(), "/notes/:id")
-	for _, secret := range []string{"private", user.Token, user.Email, server.Mailer.GetCode(user.Email)} {
+	for _, secret := range []string{"private", user.Token, user.Email} {
 		assert.NotContains(t, server.Logs.String()+string(response.Body), secret)
 	}
+}
+
+func TestRouter_KeepsSignInCodeOutOfLogs(t *testing.T) {
+	server, email := apitest.NewServer(t), apitest.GenerateEmail()
+	code := server.RequestCode(t, email)
+
+	postCodeVerification(t, server, email, code+"0").RequireError(t, api.ErrorCodeCodeIncorrect)
+
+	require.Contains(t, server.Logs.String(), "/auth/verify")
+	assert.NotContains(t, server.Logs.String(), code)
 }
 
 func TestRouter_ReportsPanicAsInternalError(t *testing.T) {

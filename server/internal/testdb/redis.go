@@ -4,12 +4,16 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
 	"os"
 	"testing"
 
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 )
+
+// queueRegistryKey is the set in which asynq lists its queues.
+const queueRegistryKey = "asynq:queues"
 
 // GetRedisURL returns the URL of the Redis server for tests.
 func GetRedisURL() string {
@@ -29,10 +33,14 @@ func OpenRedis(t testing.TB) (client *redis.Client, keyPrefix string) {
 	t.Cleanup(func() {
 		ctx := context.Background()
 		keys := client.Scan(ctx, 0, "*"+keyPrefix+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(t, client.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			require.NoError(t, client.Del(ctx, key).Err())
 		}
-		require.NoError(t, keys.Err())
+		queues := client.SScan(ctx, queueRegistryKey, 0, keyPrefix+"*", 1000).Iterator()
+		for queue := range queues.Vals(ctx) {
+			require.NoError(t, client.SRem(ctx, queueRegistryKey, queue).Err())
+		}
+		require.NoError(t, errors.Join(keys.Err(), queues.Err()))
 		require.NoError(t, client.Close())
 	})
 	return client, keyPrefix

@@ -2,7 +2,9 @@
   color-scheme: dark;
   background: #0a1628;
   color: #b8c5d6;
-  font: 1.0625rem/1.6 system-ui, sans-serif;
+  font:
+    1.0625rem/1.6 system-ui,
+    sans-serif;
 }
 
 body {

@@ -18,8 +18,8 @@
 
       <h2>Without an account</h2>
       <p>
-        The tree, the stories and search are part of the app and stay on your device. When you open a
-        verse, the app asks our server for that passage. We keep no history of what you read.
+        The tree, the stories and search are part of the app and stay on your device. When you open
+        a verse, the app asks our server for that passage. We keep no history of what you read.
       </p>
 
       <h2>With an account</h2>
@@ -27,8 +27,8 @@
         <li><strong>Your email address</strong>, used to send you sign-in codes.</li>
         <li>
           <strong>Your notes, study sets and preferences</strong>, so that they appear on your other
-          devices. Preferences are your translation and your position in the tree. Other users cannot
-          see them. They are not end-to-end encrypted.
+          devices. Preferences are your translation and your position in the tree. Other users
+          cannot see them. They are not end-to-end encrypted.
         </li>
         <li>
           <strong>Your sign-ins</strong>: one record for each, with the day it was last used. It is
@@ -60,7 +60,8 @@
         You can delete your account from the Account tab. This erases your email address, notes,
         study sets and preferences from our database at once and signs out every device. Copies in
         backups remain until those backups are replaced. We keep the purchase record and an account
-        number with its dates, without your email address, so that you can restore your purchase later.
+        number with its dates, without your email address, so that you can restore your purchase
+        later.
       </p>
 
       <h2>Children</h2>

@@ -18,30 +18,31 @@
 
       <h2>The content</h2>
       <p>
-        Every person and relationship cites Scripture. The stories and the choice of people and verses
-        were written by an AI model from those passages and have not been reviewed by scholars, so
-        check the verses before you teach from them. Dates are approximate, and the meaning of some
-        names is disputed.
+        Every person and relationship cites Scripture. The stories and the choice of people and
+        verses were written by an AI model from those passages and have not been reviewed by
+        scholars, so check the verses before you teach from them. Dates are approximate, and the
+        meaning of some names is disputed.
       </p>
       <p>
         Verses come from the World English Bible, the King James Version and the American Standard
-        Version, which are public-domain texts. Name data draws on STEP Bible (CC BY 4.0) and Strong's
-        Concordance.
+        Version, which are public-domain texts. Name data draws on STEP Bible (CC BY 4.0) and
+        Strong's Concordance.
       </p>
 
       <h2>The Scholar purchase</h2>
       <p>
-        Scholar is a single payment, not a subscription. It belongs to one account and works on every
-        device where you sign in. The App Store or Google Play handles payment and refunds under its
-        own terms. After a refund, Scholar features lock again and your notes stay readable.
+        Scholar is a single payment, not a subscription. It belongs to one account and works on
+        every device where you sign in. The App Store or Google Play handles payment and refunds
+        under its own terms. After a refund, Scholar features lock again and your notes stay
+        readable.
       </p>
 
       <h2>Your account and your writing</h2>
       <p>
-        Anyone who can read your email can sign in as you, so keep that mailbox secure. Your notes and
-        study sets belong to you; we store them only to sync them between your devices. An account
-        holds up to 500 notes and 100 study sets. You may print and share the PDFs you export, and you
-        can delete your account at any time from the Account tab.
+        Anyone who can read your email can sign in as you, so keep that mailbox secure. Your notes
+        and study sets belong to you; we store them only to sync them between your devices. An
+        account holds up to 500 notes and 100 study sets. You may print and share the PDFs you
+        export, and you can delete your account at any time from the Account tab.
       </p>
 
       <h2>Fair use</h2>
