@@ -2,6 +2,8 @@ import type { z } from 'zod';
 
 import { checkEraSequence, checkFamilyEras, checkFigureYears } from './rules/chronology';
 import {
+  checkFamilyLinkPassages,
+  checkFamilyLinkQuotations,
   checkFigureBooks,
   checkFigurePassages,
   checkRelationshipPassages,
@@ -58,6 +60,8 @@ const CONTENT_RULES: Rule[] = [
   checkFigureBooks,
   checkFigurePassages,
   checkRelationshipPassages,
+  checkFamilyLinkPassages,
+  checkFamilyLinkQuotations,
   checkStarterLessons,
   checkLifespanSequence,
   checkLifespanNumbers,

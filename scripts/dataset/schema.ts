@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   type Dataset,
+  FAMILY_LINK_TYPES,
   LANGUAGES,
   RELATIONSHIP_QUALIFIERS,
   RELATIONSHIP_TYPES,
@@ -74,6 +75,21 @@ const relationshipSchema = z.strictObject({
   motherName: textSchema.optional(),
   verseRefs: verseRefsSchema,
 });
+
+const familyLinkSchema = z
+  .strictObject({
+    id: textSchema,
+    fromId: textSchema,
+    toId: textSchema,
+    type: z.enum(FAMILY_LINK_TYPES),
+    viaNames: z.array(textSchema).min(1).optional(),
+    quotation: textSchema,
+    verseRefs: verseRefsSchema,
+  })
+  .refine(
+    ({ type, viaNames }) => type === 'descent' || viaNames === undefined,
+    'viaNames requires type "descent"',
+  );
 
 const eraSchema = z.strictObject({
   id: textSchema,
@@ -150,6 +166,7 @@ export const datasetSchema: z.ZodType<Dataset> = z.strictObject({
   chronologyNote: textSchema,
   figures: z.array(figureSchema),
   relationships: z.array(relationshipSchema),
+  familyLinks: z.array(familyLinkSchema),
   eras: z.array(eraSchema),
   books: z.array(bookSchema),
   lineagePaths: z.array(lineagePathSchema).length(1),

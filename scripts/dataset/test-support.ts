@@ -14,7 +14,7 @@ export function checkEditedDataset(edit: (dataset: Dataset) => unknown): string[
   return checkDataset(dataset, scripture);
 }
 
-type ListName = 'figures' | 'relationships' | 'eras' | 'books' | 'starterLessons';
+type ListName = 'figures' | 'relationships' | 'familyLinks' | 'eras' | 'books' | 'starterLessons';
 
 /** Returns the violations after assigning `fields` to the record of `listName` that has `id`. */
 export function checkEditedRecord(listName: ListName, id: string, fields: object): string[] {

@@ -9,6 +9,9 @@ export interface CitationException {
 /** Passages that identify a figure beyond doubt without the name. */
 export const CITATION_EXCEPTIONS: CitationException[] = [
   { figureId: 'eve', passage: 'GEN 4:25', wording: 'his wife' },
+  { figureId: 'dan', passage: 'JDG 13:2', wording: 'Danites' },
+  { figureId: 'levi-son-of-jacob', passage: 'ACT 4:36', wording: 'a Levite' },
+  { figureId: 'benjamin', passage: 'EST 2:5', wording: 'a Benjamite' },
   { figureId: 'jochebed', passage: 'EXO 2:1-10', wording: 'a daughter of Levi' },
   { figureId: 'bathsheba', passage: 'MAT 1:6', wording: 'Uriah’s wife' },
   { figureId: 'hosea', passage: 'HOS 3:1-5', wording: 'said to me' },

@@ -69,3 +69,26 @@ it('rejects a motherName that the passages lack', () => {
     }),
   ).toEqual(['parent_child:jacob-son-of-isaac:dan: GEN 30:5-6 does not name Zilpah']);
 });
+
+describe('family links', () => {
+  const linkId = 'descent:terah:lot';
+
+  it.each([
+    ['an unknown figure', { toId: 'haran' }, 'unknown figure id "haran"'],
+    ['a figure that the passages lack', { toId: 'job' }, 'GEN 11:31; GEN 12:5 does not name Job'],
+    [
+      'a generation that the passages lack',
+      { viaNames: ['Nahor'] },
+      'GEN 11:31; GEN 12:5 does not name Nahor',
+    ],
+    [
+      'a misquotation',
+      { quotation: 'his nephew' },
+      'the first passage lacks the quotation "his nephew"',
+    ],
+  ])('rejects a link with %s', (_, fields, expectedMessage) => {
+    expect(checkEditedRecord('familyLinks', linkId, fields)).toEqual([
+      `${linkId}: ${expectedMessage}`,
+    ]);
+  });
+});

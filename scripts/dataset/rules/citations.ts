@@ -1,4 +1,4 @@
-import type { Dataset, Figure, VerseRef } from '@/dataset/types';
+import type { Dataset, Figure, Relationship, VerseRef } from '@/dataset/types';
 
 import { TRANSLATION_IDS } from '../../translations/translations';
 import {
@@ -17,6 +17,7 @@ function listCitingRecords(dataset: Dataset): { id: string; verseRefs: VerseRef[
   return [
     ...dataset.figures.map((figure) => ({ id: figure.id, verseRefs: listFigureVerseRefs(figure) })),
     ...dataset.relationships,
+    ...dataset.familyLinks,
     ...dataset.lifespans.map(({ figureId, fatherAgeVerseRefs, yearsLivedVerseRefs }) => ({
       id: `lifespan of ${figureId}`,
       verseRefs: [...fatherAgeVerseRefs, ...yearsLivedVerseRefs],
@@ -76,17 +77,47 @@ export function checkFigurePassages({ figures }: Dataset, scripture: Scripture):
   );
 }
 
-/** Taken together, an edge's passages must name both figures, and `motherName` if it has one. */
+type CitedPair = Pick<Relationship, 'id' | 'fromId' | 'toId' | 'verseRefs'>;
+
+/** Taken together, the passages must name both figures and each of `otherNames`. */
+function checkPairPassages(
+  { figures }: Dataset,
+  scripture: Scripture,
+  { id, fromId, toId, verseRefs }: CitedPair,
+  otherNames: string[],
+): string[] {
+  const missingFigureNames = [fromId, toId]
+    .map((figureId) => getRecord(figures, figureId))
+    .filter((figure) => !verseRefs.some((verseRef) => isFigureNamed(scripture, figure, verseRef)))
+    .map(({ name }) => name);
+  const text = getPassageText(scripture, 'web', verseRefs);
+  const missingOtherNames = otherNames.filter((name) => !containsName(text, name));
+  const passages = verseRefs.map(formatVerseRef).join('; ');
+  return [...missingFigureNames, ...missingOtherNames].map(
+    (name) => `${id}: ${passages} does not name ${name}`,
+  );
+}
+
 export function checkRelationshipPassages(dataset: Dataset, scripture: Scripture): string[] {
-  return dataset.relationships.flatMap(({ id, fromId, toId, motherName, verseRefs }) => {
-    const missingNames = [fromId, toId]
-      .map((figureId) => getRecord(dataset.figures, figureId))
-      .filter((figure) => !verseRefs.some((verseRef) => isFigureNamed(scripture, figure, verseRef)))
-      .map(({ name }) => name);
-    if (motherName && !containsName(getPassageText(scripture, 'web', verseRefs), motherName)) {
-      missingNames.push(motherName);
-    }
-    const passages = verseRefs.map(formatVerseRef).join('; ');
-    return missingNames.map((name) => `${id}: ${passages} does not name ${name}`);
-  });
+  return dataset.relationships.flatMap((edge) =>
+    checkPairPassages(dataset, scripture, edge, edge.motherName ? [edge.motherName] : []),
+  );
+}
+
+export function checkFamilyLinkPassages(dataset: Dataset, scripture: Scripture): string[] {
+  return dataset.familyLinks.flatMap((link) =>
+    checkPairPassages(dataset, scripture, link, link.viaNames ?? []),
+  );
+}
+
+export function checkFamilyLinkQuotations(
+  { familyLinks }: Dataset,
+  scripture: Scripture,
+): string[] {
+  return familyLinks
+    .filter(
+      ({ quotation, verseRefs }) =>
+        !getPassageText(scripture, 'web', verseRefs.slice(0, 1)).includes(quotation),
+    )
+    .map(({ id, quotation }) => `${id}: the first passage lacks the quotation "${quotation}"`);
 }

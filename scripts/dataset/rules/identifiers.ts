@@ -19,6 +19,7 @@ export function checkUniqueIds(dataset: Dataset): string[] {
   const collections: { id: string }[][] = [
     figures,
     relationships,
+    dataset.familyLinks,
     eras,
     starterLessons,
     genealogies.notes,
@@ -63,6 +64,7 @@ export function checkReferencedIds(dataset: Dataset): string[] {
     figures.map(({ id, eraId }) => checkEraIds(id, [eraId])),
     figures.map(({ id, books }) => checkBookIds(id, books)),
     relationships.map(({ id, fromId, toId }) => checkFigureIds(id, [fromId, toId])),
+    dataset.familyLinks.map(({ id, fromId, toId }) => checkFigureIds(id, [fromId, toId])),
     lineagePaths.map(({ id, figureIds }) => checkFigureIds(id, figureIds)),
     starterLessons.map(({ id, figureIds }) => checkFigureIds(id, figureIds)),
     lifespans.map(({ figureId }) => checkFigureIds('lifespans', [figureId])),
