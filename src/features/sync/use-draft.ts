@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import type { DraftStore } from './engine/draft-store';
 import type { NoteInput, StudySetInput } from './study-data';
@@ -13,13 +13,29 @@ export interface Draft<T> {
   clearDraft(): Promise<void>;
 }
 
-/** `key` is the note's id, or a name such as "new" for a note that does not exist yet. */
+/** `key` is the id of the note, which need not exist yet. */
 export function useNoteDraft(key: string): Draft<NoteInput> {
   return useDraft(useSyncEngine().noteDrafts, key);
 }
 
 export function useStudySetDraft(key: string): Draft<StudySetInput> {
   return useDraft(useSyncEngine().studySetDrafts, key);
+}
+
+/** Returns every stored note draft of the user, or none while they load. */
+export function useNoteDrafts(): NoteInput[] {
+  return useAllDrafts(useSyncEngine().noteDrafts);
+}
+
+export function useStudySetDrafts(): StudySetInput[] {
+  return useAllDrafts(useSyncEngine().studySetDrafts);
+}
+
+function useAllDrafts<T>(store: DraftStore<T>): T[] {
+  useEffect(() => {
+    store.load().catch(() => {});
+  }, [store]);
+  return useSyncExternalStore(store.subscribe, store.getSnapshot);
 }
 
 // A draft is a second copy of what the editor holds, so a storage failure here does not interrupt

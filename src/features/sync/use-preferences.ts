@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
-import { useSession } from '@/features/account/session-context';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
 import type { TranslationId } from '@/services/api/api-types';
 
@@ -36,14 +35,12 @@ export function useSaveTranslationId(): (translationId: TranslationId) => Promis
  */
 export function useViewportPreference(): ViewportPreference {
   const { viewport } = useSyncEngine();
-  const isRestoringSession = useSession((state) => state.isRestoring);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    if (isRestoringSession) return;
     const markLoaded = (): void => setIsLoaded(true);
     viewport.load().then(markLoaded, markLoaded);
-  }, [viewport, isRestoringSession]);
+  }, [viewport]);
 
   const actions = useMemo(
     () => ({

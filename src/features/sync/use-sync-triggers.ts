@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import type { Session } from '@/features/account/session-store';
 import { useServices } from '@/services/services-context';
 
 import { systemClock } from './engine/clock';
@@ -8,7 +9,7 @@ import { LiveConnection } from './engine/live-connection';
 import type { SyncEngine } from './engine/sync-engine';
 
 /** Syncs at once on reconnect, on a change of foreground state and on a live update. */
-export function useSyncTriggers(engine: SyncEngine, session: { getToken(): string } | null): void {
+export function useSyncTriggers(engine: SyncEngine, session: Session | null): void {
   const { connectivity, openSocket } = useServices();
 
   useEffect(() => {
@@ -16,7 +17,7 @@ export function useSyncTriggers(engine: SyncEngine, session: { getToken(): strin
     const syncNow = (): void => void engine.syncNow();
     const liveConnection = new LiveConnection({
       openSocket,
-      getToken: () => session.getToken(),
+      getToken: session.getToken,
       clock: systemClock,
       onChange: syncNow,
     });

@@ -4,6 +4,7 @@ import type { NoteInput, StudySetInput } from '../study-data';
 
 import { RecordStore } from './record-store';
 import type { ScopedStorage } from './scoped-storage';
+import { SnapshotSource } from './snapshot-source';
 
 export const noteDraftSchema: z.ZodType<NoteInput> = z.object({
   id: z.string(),
@@ -21,16 +22,25 @@ export const studySetDraftSchema: z.ZodType<StudySetInput> = z.object({
 
 /** Unsaved editor content. It stays on the device and may break the rules that a save enforces. */
 export class DraftStore<T> {
+  private readonly snapshots = new SnapshotSource(() => [...this.store.records.values()]);
+  readonly subscribe = this.snapshots.subscribe;
+  /** Returns every stored draft. */
+  readonly getSnapshot = this.snapshots.getSnapshot;
+
   private readonly store: RecordStore<T>;
   /** The latest content by key, which may not be written yet. Undefined marks a cleared draft. */
   private readonly latestDrafts = new Map<string, T | undefined>();
 
   constructor(storage: ScopedStorage, name: string, schema: z.ZodType<T>) {
-    this.store = new RecordStore(storage, name, schema);
+    this.store = new RecordStore(storage, name, schema, this.snapshots.invalidate);
+  }
+
+  load(): Promise<void> {
+    return this.store.load();
   }
 
   async read(key: string): Promise<T | null> {
-    await this.store.load();
+    await this.load();
     const drafts = this.latestDrafts.has(key) ? this.latestDrafts : this.store.records;
     return drafts.get(key) ?? null;
   }

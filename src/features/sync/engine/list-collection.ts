@@ -1,7 +1,6 @@
 import type { SyncState } from '../study-data';
 import { type LimitCode, RecordLimitError } from '../study-data-rules';
 
-import type { RecordUpdate } from './record-store';
 import { type LocalRecord, SyncedCollection, type Version } from './synced-collection';
 
 type ListRecord = LocalRecord<Version & { deleted: boolean }>;
@@ -12,44 +11,33 @@ export abstract class ListCollection<R extends ListRecord, Snapshot> extends Syn
   R,
   Snapshot
 > {
-  private readonly itemCache = new WeakMap<R, ListItem<R>>();
+  /** Newest first. Only changed items are rebuilt, so a save costs about the same in a full list. */
+  protected items: ListItem<R>[] = [];
 
-  protected async editRecord(id: string, getNext: RecordUpdate<R>): Promise<void> {
-    await this.store.update(id, getNext);
-    this.context.requestSync(0);
+  protected override handleChange(changedIds: string[]): void {
+    const changedIdSet = new Set(changedIds);
+    const changedItems = changedIds.flatMap((id) => this.findItem(id) ?? []);
+    const unchangedItems = this.items.filter((item) => !changedIdSet.has(item.id));
+    this.items = changedItems.concat(unchangedItems).sort(compareNewestFirst);
+    super.handleChange(changedIds);
   }
 
   /** Throws when saving over `current` would add a record to a list that holds `maxCount`. */
   protected assertCapacity(current: R | undefined, maxCount: number, code: LimitCode): void {
     const addsRecord = current === undefined || current.version.deleted;
-    if (addsRecord && this.listLiveRecords().length >= maxCount) {
+    if (addsRecord && this.items.length >= maxCount) {
       throw new RecordLimitError(code, maxCount);
     }
-  }
-
-  /** Returns the items, newest first. An unchanged item keeps its identity between calls. */
-  protected listItems(): ListItem<R>[] {
-    return this.listLiveRecords()
-      .map((record) => this.getItem(record))
-      .sort(compareNewestFirst);
   }
 
   protected getVisibleVersion(record: R): R['version'] {
     return record.version;
   }
 
-  private listLiveRecords(): R[] {
-    return this.listRecords().filter((record) => !record.version.deleted);
-  }
-
-  private getItem(record: R): ListItem<R> {
-    const syncState = this.getSyncState(record);
-    const cachedItem = this.itemCache.get(record);
-    if (cachedItem?.syncState.status === syncState.status) return cachedItem;
-
-    const item = { ...this.getVisibleVersion(record), syncState };
-    this.itemCache.set(record, item);
-    return item;
+  private findItem(id: string): ListItem<R> | undefined {
+    const record = this.store.records.get(id);
+    if (record === undefined || record.version.deleted) return undefined;
+    return { ...this.getVisibleVersion(record), syncState: this.getSyncState(record) };
   }
 }
 

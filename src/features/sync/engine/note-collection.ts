@@ -122,7 +122,7 @@ export class NoteCollection extends ListCollection<NoteRecord, NotesSnapshot> {
         conflictVersions.map((version) => ({ noteId: id, version })),
       );
     const { loadState, unreadableCount } = this.store;
-    return { notes: this.listItems(), recoveredEdits, loadState, unreadableCount };
+    return { notes: this.items, recoveredEdits, loadState, unreadableCount };
   }
 
   private async uploadDismissal(api: SyncApi, noteId: string, versionId: string): Promise<void> {

@@ -67,11 +67,14 @@ export class Preference<T> extends SyncedCollection<PreferenceRecord<T>, T | nul
 
   async save(input: T): Promise<void> {
     const value = this.definition.schema.parse(input);
-    await this.store.update(RECORD_ID, (current) => {
-      const updatedAt = getNextUpdatedAt(this.context.clock, current?.version.updatedAt);
-      return { version: { id: RECORD_ID, value, updatedAt }, isDirty: true };
-    });
-    this.context.requestSync(this.definition.uploadDelayMs);
+    await this.editRecord(
+      RECORD_ID,
+      (current) => {
+        const updatedAt = getNextUpdatedAt(this.context.clock, current?.version.updatedAt);
+        return { version: { id: RECORD_ID, value, updatedAt }, isDirty: true };
+      },
+      this.definition.uploadDelayMs,
+    );
   }
 
   async storePulledPreferences(preferences: Preferences): Promise<void> {

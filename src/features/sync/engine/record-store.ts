@@ -30,7 +30,7 @@ export class RecordStore<T> {
     private readonly storage: ScopedStorage,
     private readonly name: string,
     private readonly schema: z.ZodType<T>,
-    private readonly onChange: () => void = () => {},
+    private readonly onChange: (changedIds: string[]) => void = () => {},
   ) {}
 
   /** The number of stored texts that failed validation, including those moved to backup keys. */
@@ -67,7 +67,10 @@ export class RecordStore<T> {
       const results = await Promise.allSettled(
         updates.map(([id, getNext]) => this.applyUpdate(id, getNext)),
       );
-      if (results.some((result) => result.status === 'fulfilled' && result.value)) this.onChange();
+      const changedIds = results.flatMap((result) =>
+        result.status === 'fulfilled' ? result.value : [],
+      );
+      if (changedIds.length > 0) this.onChange(changedIds);
       const failure = results.find((result) => result.status === 'rejected');
       if (failure) throw failure.reason;
     });
@@ -75,11 +78,11 @@ export class RecordStore<T> {
     return update;
   }
 
-  /** Returns whether the record changed. */
-  private async applyUpdate(id: string, getNext: RecordUpdate<T>): Promise<boolean> {
+  /** Returns `[id]` when the record changed, and otherwise an empty list. */
+  private async applyUpdate(id: string, getNext: RecordUpdate<T>): Promise<string[]> {
     const current = this.records.get(id);
     const record = getNext(current);
-    if (record === current) return false;
+    if (record === current) return [];
 
     await this.backUpUnreadableText(id);
     const key = `${this.name}/${id}`;
@@ -90,7 +93,7 @@ export class RecordStore<T> {
       await this.storage.write(key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, record }));
       this.records.set(id, record);
     }
-    return true;
+    return [id];
   }
 
   private async backUpUnreadableText(id: string): Promise<void> {
@@ -123,6 +126,6 @@ export class RecordStore<T> {
 
   private setLoadState(loadState: LoadState): void {
     this.loadState = loadState;
-    this.onChange();
+    this.onChange([...this.records.keys()]);
   }
 }

@@ -58,6 +58,6 @@ export class StudySetCollection extends ListCollection<StudySetRecord, StudySets
 
   protected createSnapshot(): StudySetsSnapshot {
     const { loadState, unreadableCount } = this.store;
-    return { studySets: this.listItems(), loadState, unreadableCount };
+    return { studySets: this.items, loadState, unreadableCount };
   }
 }

@@ -27,9 +27,9 @@ export interface SyncApi {
 }
 
 /** Responses are validated, so a captive portal's 200 page never counts as an acknowledgement. */
-export function createSyncApi(http: AxiosInstance, signal: AbortSignal): SyncApi {
+export function createSyncApi(http: AxiosInstance): SyncApi {
   async function sendRequest<T>(schema: z.ZodType<T>, config: AxiosRequestConfig): Promise<T> {
-    const response = await http.request({ ...config, signal });
+    const response = await http.request(config);
     return schema.parse(response.data);
   }
 

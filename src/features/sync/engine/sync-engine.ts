@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { getUserKeyPrefix } from '@/features/account/user-storage';
 import { type ApiError, type ApiErrorCode, toApiError } from '@/services/api/api-error';
 import type { TranslationId } from '@/services/api/api-types';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -24,7 +25,7 @@ import type { LocalRecord, SyncedCollection } from './synced-collection';
 const CURSOR_ID = 'current';
 
 export interface SyncEngineOptions {
-  /** The signed-in user and a client authorized for that user. When null, data stays local. */
+  /** The user, and a client whose requests abort when the session ends. When null, data stays local. */
   session: { userId: string; http: AxiosInstance } | null;
   storage: KeyValueStorage;
   clock: Clock;
@@ -62,14 +63,13 @@ export class SyncEngine {
   >[];
   private loading: Promise<void> | undefined;
   private scheduler: SyncScheduler | undefined;
-  private abortController: AbortController | undefined;
   private cancelRateLimitTimer: CancelTimer | undefined;
 
   constructor(private readonly options: SyncEngineOptions) {
     const { session, clock, createId } = options;
     const storage = new ScopedStorage(
       options.storage,
-      session ? `user/${session.userId}/sync/` : 'signed-out/sync/',
+      session ? `${getUserKeyPrefix(session.userId)}sync/` : 'signed-out/sync/',
     );
     const requestSync = (delayMs: number): void => this.scheduler?.runWithin(delayMs);
     const context = { storage, clock, createId, requestSync };
@@ -89,17 +89,15 @@ export class SyncEngine {
   start(): Promise<void> {
     const { session, clock } = this.options;
     this.storage.isWritable = true;
-    this.abortController = new AbortController();
-    const api = session && createSyncApi(session.http, this.abortController.signal);
+    const api = session && createSyncApi(session.http);
     this.scheduler = new SyncScheduler(clock, () => (api ? this.attemptSync(api) : this.load()));
     return this.syncNow();
   }
 
-  /** Aborts requests, cancels timers and rejects further writes. Unsent records stay stored. */
+  /** Cancels timers and rejects further writes. Unsent records stay stored. */
   stop(): void {
     this.storage.isWritable = false;
     this.scheduler?.stop();
-    this.abortController?.abort();
     this.cancelRateLimitTimer?.();
   }
 

@@ -5,8 +5,9 @@ import { type ApiError, type ApiErrorCode, toApiError } from '@/services/api/api
 import type { SyncState } from '../study-data';
 
 import type { Clock } from './clock';
-import { RecordStore } from './record-store';
+import { RecordStore, type RecordUpdate } from './record-store';
 import type { ScopedStorage } from './scoped-storage';
+import { SnapshotSource } from './snapshot-source';
 import type { SyncApi } from './sync-api';
 
 export interface Version {
@@ -30,20 +31,21 @@ export interface CollectionContext {
 
 /** The sync rules that notes, study sets and preferences share. */
 export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
-  protected readonly store: RecordStore<R>;
+  private readonly snapshots = new SnapshotSource(() => this.createSnapshot());
+  readonly subscribe = this.snapshots.subscribe;
+  readonly getSnapshot = this.snapshots.getSnapshot;
 
-  /** A refusal applies to one record object, so any change to the record requeues it. */
-  private readonly refusalById = new Map<string, { record: R; errorCode: ApiErrorCode }>();
+  protected readonly store: RecordStore<R>;
+  /** Not stored, so that the next launch or sign-in tries each refused record once more. */
+  private readonly refusalCodeById = new Map<string, ApiErrorCode>();
   private readonly failedAttemptCounts = new WeakMap<R, number>();
-  private readonly listeners = new Set<() => void>();
-  private snapshot: Snapshot | undefined;
 
   constructor(
     protected readonly context: CollectionContext,
     name: string,
     schema: z.ZodType<R>,
   ) {
-    this.store = new RecordStore(context.storage, name, schema, () => this.notifyListeners());
+    this.store = new RecordStore(context.storage, name, schema, (ids) => this.handleChange(ids));
   }
 
   /** Sends the next request for `record` and stores the response. */
@@ -53,14 +55,6 @@ export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
   protected abstract createCleanRecord(version: R['version'], current: R | undefined): R;
 
   protected abstract createSnapshot(): Snapshot;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  /** Returns the same object until the collection changes. */
-  readonly getSnapshot = (): Snapshot => (this.snapshot ??= this.createSnapshot());
 
   get hasUnreadableRecords(): boolean {
     return this.store.hasUnreadableRecords;
@@ -88,8 +82,7 @@ export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
           this.failedAttemptCounts.set(record, this.getFailedAttemptCount(record) + 1);
           throw error;
         }
-        this.refusalById.set(record.version.id, { record, errorCode: apiError.code });
-        this.notifyListeners();
+        this.markRefused(record, apiError.code);
         onRefusal(apiError);
       }
     }
@@ -102,13 +95,29 @@ export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
   }
 
   retry(id: string): void {
-    this.requeue([id]);
+    this.requeue(id, 0);
   }
 
   /** Requeues the records that the server refused with `errorCode`. */
   retryRefused(errorCode: ApiErrorCode): void {
-    const refusals = [...this.refusalById].filter(([, refusal]) => refusal.errorCode === errorCode);
-    if (refusals.length > 0) this.requeue(refusals.map(([id]) => id));
+    for (const [id, refusalCode] of this.refusalCodeById) {
+      if (refusalCode === errorCode) this.retry(id);
+    }
+  }
+
+  /** Stores a change by the user, which also requeues a refused record. */
+  protected async editRecord(
+    id: string,
+    getNext: RecordUpdate<R>,
+    uploadDelayMs = 0,
+  ): Promise<void> {
+    await this.store.update(id, getNext);
+    this.requeue(id, uploadDelayMs);
+  }
+
+  /** Runs after a change to the content or the sync state of the records `_changedIds`. */
+  protected handleChange(_changedIds: string[]): void {
+    this.snapshots.invalidate();
   }
 
   protected needsUpload(record: R): boolean {
@@ -134,14 +143,16 @@ export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
   }
 
   protected getSyncState(record: R): SyncState {
-    const errorCode = this.getRefusalCode(record);
+    const errorCode = this.refusalCodeById.get(record.version.id);
     if (errorCode !== undefined) return { status: 'failed', errorCode };
     return { status: record.isDirty ? 'pending' : 'synced' };
   }
 
-  private getRefusalCode(record: R): ApiErrorCode | undefined {
-    const refusal = this.refusalById.get(record.version.id);
-    return refusal?.record === record ? refusal.errorCode : undefined;
+  /** The refusal does not apply to a record that was edited during the upload. */
+  private markRefused({ version }: R, errorCode: ApiErrorCode): void {
+    if (this.store.records.get(version.id)?.version.updatedAt !== version.updatedAt) return;
+    this.refusalCodeById.set(version.id, errorCode);
+    this.handleChange([version.id]);
   }
 
   private getFailedAttemptCount(record: R): number {
@@ -150,18 +161,12 @@ export abstract class SyncedCollection<R extends LocalRecord, Snapshot> {
 
   private findNextUpload(): R | undefined {
     return this.listRecords()
-      .filter((record) => this.needsUpload(record) && this.getRefusalCode(record) === undefined)
+      .filter((record) => this.needsUpload(record) && !this.refusalCodeById.has(record.version.id))
       .sort((a, b) => this.getFailedAttemptCount(a) - this.getFailedAttemptCount(b))[0];
   }
 
-  private requeue(ids: string[]): void {
-    for (const id of ids) this.refusalById.delete(id);
-    this.notifyListeners();
-    this.context.requestSync(0);
-  }
-
-  private notifyListeners(): void {
-    this.snapshot = undefined;
-    for (const listener of this.listeners) listener();
+  private requeue(id: string, uploadDelayMs: number): void {
+    if (this.refusalCodeById.delete(id)) this.handleChange([id]);
+    this.context.requestSync(uploadDelayMs);
   }
 }
