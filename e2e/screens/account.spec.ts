@@ -7,10 +7,10 @@ import {
   openAppAsScholar,
   readSignInCode,
   refuseRequests,
+  revokeSession,
   submitEmail,
 } from '../support/account';
 import { captureScreen } from '../support/capture-screen';
-import { SERVER_URL } from '../support/environment';
 import { getVisibleText, openApp, openTab, tapButton } from '../support/navigation';
 
 test('signed-out account and every sign-in state', async ({ page }) => {
@@ -92,9 +92,7 @@ test('purchased account and its screens', async ({ page }) => {
   await captureScreen(page, 'account-deletion');
   await tapButton(page, 'Cancel');
 
-  await page.request.post(`${SERVER_URL}/auth/sign-out`, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
+  await revokeSession(page, token);
   await openApp(page);
   await openTab(page, 'Account');
   await expect(getVisibleText(page, 'You were signed out')).toBeVisible();

@@ -75,6 +75,14 @@ export async function refundScholar(page: Page, token: string): Promise<void> {
   await postToServer(page, '/dev/refund', { token });
 }
 
+export async function revokeSession(page: Page, token: string): Promise<void> {
+  await postToServer(page, '/auth/sign-out', { token });
+}
+
+export async function deleteAccount(page: Page, token: string): Promise<void> {
+  await postToServer(page, '/account/deletion', { token });
+}
+
 /** Stores the session once, so that a reload after a sign-out stays signed out. */
 export async function openAppWithSession(page: Page, credentials: Credentials): Promise<void> {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html' }));

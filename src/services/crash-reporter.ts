@@ -20,9 +20,22 @@ const UNHANDLED_ERRORS_ONLY = {
 } satisfies Sentry.ReactNativeOptions;
 
 /**
- * Copies only the fields that cannot hold user text. An error's message can: a parser's message
- * quotes its input, which may be a note. The error's type and stack trace identify the fault.
+ * A message can hold user text: a parser's message quotes its input, which may be a note. The SDK
+ * also reads a message line such as "at the well (John 4:6)" as a stack frame.
  */
+function removeMessage({
+  type,
+  value = '',
+  stacktrace,
+  mechanism,
+}: Sentry.Exception): Sentry.Exception {
+  const frames = stacktrace?.frames?.filter(
+    (frame) => !frame.function || !value.includes(frame.function),
+  );
+  return { type, mechanism, stacktrace: frames && { frames } };
+}
+
+/** Copies only the fields that cannot hold user text. */
 function removeUserData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { app, os, device, react_native_context } = event.contexts ?? {};
   return {
@@ -37,13 +50,7 @@ function removeUserData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     sdk: event.sdk,
     debug_meta: event.debug_meta,
     contexts: { app, os, device: { model: device?.model }, react_native_context },
-    exception: {
-      values: event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
-        type,
-        stacktrace,
-        mechanism,
-      })),
-    },
+    exception: { values: event.exception?.values?.map(removeMessage) },
   };
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,11 +33,17 @@ export function AccountScreen(): ReactElement {
   const runWithPremium = usePremiumGate();
   const translationId = useTranslationId();
   const openLegalPage = useOpenLegalPage();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The rows that end a session are at the bottom, and the card that shows the result is at the top.
+  useEffect(() => {
+    if (session === null) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [session]);
 
   return (
     <Screen isTab>
       <TabHeader title={t('title')} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <View style={styles.cards}>
           <ProfileCard />
           <PlanCard />

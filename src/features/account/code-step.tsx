@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -78,22 +78,27 @@ export function CodeStep({ email, onChangeEmail, onComplete }: CodeStepProps): R
       <CodeInput code={code} hasError={isCodeRefusal(error)} onChangeCode={changeCode} />
       {error !== null && <SignInErrorNotice error={error} />}
       {codeRequest.isSuccess && <Notice severity="success" message={t('signIn.resent')} />}
-      <Button
-        label={t('signIn.verify')}
-        disabled={code.length < CODE_LENGTH}
-        isLoading={verification.isPending}
-        onPress={() => verifyCode(code)}
-      />
-      <View>
+      {code.length === CODE_LENGTH && (
         <Button
-          label={
-            remainingSeconds > 0 ? t('signIn.resendCountdown', { countdown }) : t('signIn.resend')
-          }
-          variant="text"
-          disabled={remainingSeconds > 0 || verification.isPending}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
+          label={t('signIn.verify')}
+          isLoading={verification.isPending}
+          onPress={() => verifyCode(code)}
         />
+      )}
+      <View>
+        {remainingSeconds > 0 ? (
+          <AppText color="textMuted" align="center" style={styles.countdown}>
+            {t('signIn.resendCountdown', { countdown })}
+          </AppText>
+        ) : (
+          <Button
+            label={t('signIn.resend')}
+            variant="text"
+            disabled={verification.isPending}
+            isLoading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+        )}
         <Button
           label={t('signIn.changeEmail')}
           variant="text"
@@ -107,3 +112,7 @@ export function CodeStep({ email, onChangeEmail, onComplete }: CodeStepProps): R
     </SignInStep>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: 10, fontVariant: ['tabular-nums'] },
+});

@@ -29,7 +29,7 @@ export interface SessionState {
   revocation: Revocation | null;
 }
 
-type SessionServices = Pick<AppServices, 'http' | 'storage' | 'tokenStorage'>;
+type SessionServices = Pick<AppServices, 'http' | 'storage' | 'tokenStorage' | 'pdfSharer'>;
 
 export class SessionStore {
   readonly state = createStore<SessionState>(() => ({
@@ -91,6 +91,11 @@ export class SessionStore {
   private endSession(revocation: Revocation | null): void {
     this.state.setState({ session: null, revocation });
     this.abortController?.abort();
+    try {
+      this.services.pdfSharer.deleteSharedFile();
+    } catch {
+      // The file is in the app's private cache, and the next export deletes it.
+    }
   }
 
   private async revokeSession(session: Session, code: Revocation['code']): Promise<void> {

@@ -25,6 +25,8 @@ export function usePurchaseFlow(): PurchaseFlow {
   const isSignedIn = useSession((state) => state.session !== null);
   const deferredIntentRef = useRef<PurchaseIntent>(undefined);
   const { mutate, reset, variables, isPending, data } = useMutation({
+    // Attempts run one at a time across screens, so a second attempt sees the first one's payment.
+    scope: { id: 'purchase' },
     mutationFn: (intent: PurchaseIntent) => runPurchase(intent, entitlement, billing),
   });
 
