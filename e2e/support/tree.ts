@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { tapButton } from './navigation';
+import { dragFingers } from './touch';
 
 /** Dimmed nodes are low in contrast on purpose. */
 export const DIMMED_NODES = '[data-testid="tree-node-dimmed"]';
@@ -33,4 +34,43 @@ export async function applyFilters(page: Page, names: string[]): Promise<void> {
   await tapButton(page, /^Filters(, active)?$/);
   await toggleFilters(page, names);
   await tapButton(page, 'Apply');
+}
+
+export interface NodePosition {
+  x: number;
+  y: number;
+  zoom: number;
+}
+
+/** Waits until the node of `name` is stationary, and returns its center on screen and its scale. */
+export async function measureNode(page: Page, name: string): Promise<NodePosition> {
+  return getTreeNode(page, name).evaluate(async (node: HTMLElement) => {
+    const STATIONARY_FRAME_COUNT = 10;
+    let box = node.getBoundingClientRect();
+    for (let frameCount = 0; frameCount < STATIONARY_FRAME_COUNT; frameCount += 1) {
+      await new Promise(requestAnimationFrame);
+      const previous = box;
+      box = node.getBoundingClientRect();
+      if (box.x !== previous.x || box.y !== previous.y) frameCount = 0;
+    }
+    return {
+      x: box.x + box.width / 2,
+      y: box.y + box.height / 2,
+      zoom: box.width / node.offsetWidth,
+    };
+  });
+}
+
+/** Moves two fingers from `fromDistance` to `toDistance` apart, horizontally about `center`. */
+export async function pinch(
+  page: Page,
+  center: { x: number; y: number },
+  fromDistance: number,
+  toDistance: number,
+): Promise<void> {
+  const paths = [-0.5, 0.5].map((side) => ({
+    from: { x: center.x + side * fromDistance, y: center.y },
+    to: { x: center.x + side * toDistance, y: center.y },
+  }));
+  await dragFingers(page, paths, 30);
 }

@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   eras: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  footer: { gap: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.md },
   action: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { CanvasSize } from './viewport/viewport';
 
@@ -6,7 +6,6 @@ export const PHONE_CANVAS: CanvasSize = { width: 390, height: 716 };
 
 /** Jest has no layout, and the tree renders only once it knows its size. */
 export async function measureTree(size = PHONE_CANVAS): Promise<void> {
-  await act(async () => {
-    fireEvent(screen.getByTestId('tree-container'), 'layout', { nativeEvent: { layout: size } });
-  });
+  const container = screen.getByTestId('tree-container', { includeHiddenElements: true });
+  await act(async () => container.props.onLayout({ nativeEvent: { layout: size } }));
 }

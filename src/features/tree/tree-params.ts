@@ -1,7 +1,9 @@
+import type { TreePath } from './highlight/tree-path';
+
 /** A request to the Tree tab, which clears the params once it has applied them. */
 export interface TreeParams {
   /** Moves the viewport to this figure and highlights it. */
   focusFigureId?: string;
-  /** Highlights a chain. `relationshipIds[i]` joins `figureIds[i]` and `figureIds[i + 1]`. */
-  chain?: { title: string; figureIds: string[]; relationshipIds: string[] };
+  /** Highlights a chain of figures, with a card that has `title` and steps through them. */
+  chain?: TreePath & { title: string };
 }

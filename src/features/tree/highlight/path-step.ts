@@ -10,7 +10,7 @@ import type { TreePath } from './tree-path';
 export interface PathStep {
   /** Such as "Boaz, son of Salmon". */
   title: string;
-  /** The verse that states the step. */
+  /** The verse that states the relationship or, without one, introduces the figure. */
   verseRef: VerseRef;
   isLegal: boolean;
 }
@@ -18,7 +18,8 @@ export interface PathStep {
 /** Describes the figure at `index` by their relationship to the previous figure of `path`. */
 export function describePathStep(path: TreePath, index: number): PathStep {
   const { id, name, disambiguator, verseRefs } = getFigure(getItemAt(path.figureIds, index));
-  if (index === 0) {
+  const relationshipId = index === 0 ? null : getItemAt(path.relationshipIds, index - 1);
+  if (relationshipId === null) {
     return {
       title: i18n.t('figureName', { name, disambiguator }),
       verseRef: getItemAt(verseRefs, 0),
@@ -26,7 +27,7 @@ export function describePathStep(path: TreePath, index: number): PathStep {
     };
   }
 
-  const relationship = getRelationship(getItemAt(path.relationshipIds, index - 1));
+  const relationship = getRelationship(relationshipId);
   const role = getRelativeRole(relationship, id);
   // A role that does not fit "role of name" has a `path.step_<role>` text of its own.
   const title = i18n.t('tree:path.step', {

@@ -4,10 +4,10 @@ import type { Point } from '@/dataset/layout-types';
 import { getItemAt } from '../get-item-at';
 import { getEdgePoints } from '../tree-layout';
 
-/** `relationshipIds[i]` joins `figureIds[i]` and `figureIds[i + 1]`. */
 export interface TreePath {
   figureIds: string[];
-  relationshipIds: string[];
+  /** Item `i` joins `figureIds[i]` and `figureIds[i + 1]`. Null when the tree has no such edge. */
+  relationshipIds: (string | null)[];
 }
 
 /** A horizontal or vertical line, directed along its path. */
@@ -44,19 +44,29 @@ function continuesLine(previous: PathLine, next: PathLine): boolean {
   );
 }
 
+function getEdgeLines(relationshipId: string, startFigureId: string): PathLine[] {
+  const points = [...getEdgePoints(relationshipId)];
+  if (getRelationship(relationshipId).fromId !== startFigureId) points.reverse();
+  return points.slice(1).map((to, index) => ({ from: getItemAt(points, index), to }));
+}
+
 /** Returns the lines of `path` in order, merging those that continue straight through a node. */
 export function getPathLines({ figureIds, relationshipIds }: TreePath): PathLine[] {
-  const edgeLines = relationshipIds.flatMap((relationshipId, index) => {
-    const points = [...getEdgePoints(relationshipId)];
-    if (getRelationship(relationshipId).fromId !== figureIds[index]) points.reverse();
-    return points.slice(1).map((to, pointIndex) => ({ from: getItemAt(points, pointIndex), to }));
-  });
-
   const lines: PathLine[] = [];
-  for (const line of edgeLines) {
-    const previous = lines.at(-1);
-    if (previous && continuesLine(previous, line)) previous.to = line.to;
-    else lines.push(line);
+  let previous: PathLine | null = null;
+  for (const [index, relationshipId] of relationshipIds.entries()) {
+    if (relationshipId === null) {
+      previous = null;
+      continue;
+    }
+    for (const line of getEdgeLines(relationshipId, getItemAt(figureIds, index))) {
+      if (previous && continuesLine(previous, line)) {
+        previous.to = line.to;
+      } else {
+        lines.push(line);
+        previous = line;
+      }
+    }
   }
   return lines;
 }

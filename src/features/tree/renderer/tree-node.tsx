@@ -40,6 +40,7 @@ export const TreeNode = memo(function TreeNode({
   return (
     <View
       accessible
+      focusable={false}
       role="button"
       aria-label={stepNumber === undefined ? label : t('node.stepLabel', { stepNumber, label })}
       accessibilityActions={ACTIVATE_ACTIONS}

@@ -18,10 +18,19 @@ const MIN_FLING_SPEED = 80;
 /** A cubic ease-out starts at 3 times its mean speed, so the fling starts at the finger's speed. */
 const FLING_SECONDS_AT_RELEASE_SPEED = FLING_DURATION_MS / 1000 / 3;
 
+function getCenter(touches: Position[]): Position {
+  'worklet';
+  return {
+    x: touches.reduce((sum, { x }) => sum + x, 0) / touches.length,
+    y: touches.reduce((sum, { y }) => sum + y, 0) / touches.length,
+  };
+}
+
 /** Pans with inertia, and pinches about the fingers. */
 export function useMoveGesture(controller: ViewportController, size: CanvasSize): ComposedGesture {
   const activeGestureCount = useSharedValue(0);
   const hasPinched = useSharedValue(false);
+  const touchCenter = useSharedValue<Position | null>(null);
 
   return useMemo(() => {
     const { viewport, motion, animateTo, restAt } = controller;
@@ -80,16 +89,21 @@ export function useMoveGesture(controller: ViewportController, size: CanvasSize)
       .onFinalize(() => releaseIfInactive({ x: 0, y: 0 }));
 
     const pinch = Gesture.Pinch()
+      // Touches are relative to the canvas on every platform, which `focalX` and `focalY` are not.
+      .onTouchesMove(({ allTouches }) => touchCenter.set(getCenter(allTouches)))
       .onStart(() => {
         hasPinched.set(true);
         startGesture();
       })
       .onChange(({ focalX, focalY, scaleChange }) => {
-        const zoomed = zoomAbout({ x: focalX, y: focalY }, scaleChange, viewport.get(), size);
+        // A trackpad pinch has no touches.
+        const center = touchCenter.get() ?? { x: focalX, y: focalY };
+        const zoomed = zoomAbout(center, scaleChange, viewport.get(), size);
         viewport.set(clampViewport(zoomed, size));
       })
-      .onEnd(() => endGesture({ x: 0, y: 0 }));
+      .onEnd(() => endGesture({ x: 0, y: 0 }))
+      .onFinalize(() => touchCenter.set(null));
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [controller, size, activeGestureCount, hasPinched]);
+  }, [controller, size, activeGestureCount, hasPinched, touchCenter]);
 }
