@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import datasetJson from '../data/dataset.json';
+
 import { openAppAsScholar } from './support/account';
 import { getVisibleText, openApp, tapButton } from './support/navigation';
 import {
@@ -10,6 +12,7 @@ import {
   openStudySection,
   putStudySet,
 } from './support/study';
+import { dragFingers } from './support/touch';
 
 test('figures are reordered by drag, and the order survives a restart', async ({ page }) => {
   await openAppAsScholar(page);
@@ -25,6 +28,25 @@ test('figures are reordered by drag, and the order survives a restart', async ({
   await openStudySection(page, 'Study Sets');
   await getCard(page, 'Harvest').tap();
   await expect(getSetFigureNames(page)).toHaveText(['Boaz', 'Ruth', 'Naomi']);
+});
+
+test('a swipe beside the handles scrolls a set of 60 figures without reordering it', async ({
+  page,
+}) => {
+  const { token } = await openAppAsScholar(page);
+  const figureIds = datasetJson.figures.slice(0, 60).map(({ id }) => id);
+  await putStudySet(page, token, { title: 'Survey', figureIds });
+  await openStudySection(page, 'Study Sets');
+  await getCard(page, 'Survey').tap();
+  await tapButton(page, 'Edit set');
+  const firstHandle = page.getByRole('button', { name: 'Reorder Adam, 1 of 60' });
+  await expect(firstHandle).toBeInViewport();
+
+  await dragFingers(page, [{ from: { x: 160, y: 780 }, to: { x: 160, y: 80 } }]);
+
+  await expect(firstHandle).not.toBeInViewport();
+  await tapButton(page, 'Close');
+  await expect(getVisibleText(page, 'Present')).toBeVisible();
 });
 
 test('a set from another device appears in the open list', async ({ page }) => {

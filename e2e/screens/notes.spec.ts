@@ -63,7 +63,9 @@ test('notes before there are any', async ({ page }) => {
   await captureScreen(page, 'notes-first-sync-failed');
 
   await page.unroute('**/sync*');
-  await expect(getVisibleText(page, 'No notes yet.')).toBeVisible({ timeout: 60_000 });
+  await openApp(page);
+  await openStudySection(page, 'Notes');
+  await expect(getVisibleText(page, 'No notes yet.')).toBeVisible();
   await captureScreen(page, 'notes-empty');
 
   await tapButton(page, 'Write a note');
@@ -124,6 +126,21 @@ test('notes that are not synced', async ({ page }) => {
   await captureScreen(page, 'notes-not-synced');
 });
 
+test('notes at the limit, with an unreadable record', async ({ page }) => {
+  const { token, userId } = await openAppAsScholar(page);
+  for (let day = 1; day <= 500; day += 1) {
+    await putNote(page, token, { body: `Reading plan, day ${day}` });
+  }
+  await page.evaluate((key) => localStorage.setItem(key, '{'), `user/${userId}/sync/notes/note-1`);
+  await openApp(page);
+  await openStudySection(page, 'Notes');
+  await expect(getVisibleText(page, '500 notes')).toBeVisible();
+  await captureScreen(page, 'notes-limit-and-unreadable');
+
+  await tapButton(page, 'New note');
+  await captureScreen(page, 'note-editor-limit');
+});
+
 test('notes in conflict, then after a refund', async ({ page }) => {
   const { token, noteIds } = await openAppWithNotes(page);
   const body = 'Loyal love\nCompare Ruth’s vow with Ittai’s words to David in 2 Samuel 15:21.';
@@ -136,7 +153,11 @@ test('notes in conflict, then after a refund', async ({ page }) => {
   await captureScreen(page, 'notes-recovered');
 
   await getCard(page, '1 other version').tap();
-  await page.getByRole('tab', { name: 'Other versions (1)' }).tap();
+  await expect(getNoteField(page)).toBeVisible();
+  await putNote(page, token, { id: noteIds[0], body: 'Loyal love\nRewritten on the tablet.' });
+  await expect(getVisibleText(page, 'Show latest')).toBeVisible();
+  await captureScreen(page, 'note-editor-changed-elsewhere');
+  await page.getByRole('tab', { name: /^Other versions/ }).tap();
   await captureScreen(page, 'note-editor-versions');
 
   await refundScholar(page, token);

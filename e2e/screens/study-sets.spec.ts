@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openAppAsScholar } from '../support/account';
+import { openAppAsScholar, refundScholar } from '../support/account';
 import { captureScreen } from '../support/capture-screen';
 import { getVisibleText, openApp, openFigure, openTab, tapButton } from '../support/navigation';
 import { fillNewStudySet, getCard, openStudySection, putStudySet } from '../support/study';
@@ -40,7 +40,7 @@ test('creating a study set', async ({ page }) => {
 
   await page.context().setOffline(true);
   await tapButton(page, 'Save');
-  await expect(getVisibleText(page, 'Some verses are not saved for offline use')).toBeVisible();
+  await expect(getVisibleText(page, 'Verses not saved offline yet')).toBeVisible();
   await captureScreen(page, 'set-offline');
   await tapButton(page, 'Delete set');
   await captureScreen(page, 'set-delete');
@@ -78,4 +78,10 @@ test('existing study sets and their limit', async ({ page }) => {
   await expect(getVisibleText(page, /^You have 100 study sets/)).toBeVisible();
   await tapButton(page, 'New study set');
   await captureScreen(page, 'set-editor-limit');
+
+  await refundScholar(page, token);
+  await openApp(page);
+  await openStudySection(page, 'Study Sets');
+  await expect(getVisibleText(page, 'Unlock Scholar')).toBeVisible();
+  await captureScreen(page, 'sets-refunded');
 });

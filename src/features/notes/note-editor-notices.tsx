@@ -16,6 +16,8 @@ interface NoteEditorNoticesProps {
   formState: NoteFormState;
   storedDraft: NoteInput | null;
   isReadOnly: boolean;
+  /** True while this editor deletes the note, which is then not a remote change. */
+  isDeleting: boolean;
   writeError: string | undefined;
 }
 
@@ -24,6 +26,7 @@ export function NoteEditorNotices({
   formState: { note, input, hasChanges, remoteChange, loadLatest },
   storedDraft,
   isReadOnly,
+  isDeleting,
   writeError,
 }: NoteEditorNoticesProps): ReactElement {
   const { t } = useTranslation(['notes', 'study']);
@@ -39,9 +42,11 @@ export function NoteEditorNotices({
       {writeError !== undefined && <Notice severity="error" message={writeError} />}
       {isReadOnly && <ReadOnlyNotice />}
       {!isReadOnly && isUnchangedDraft && (
-        <Notice icon="pencil-outline" message={t('study:draft.restored')} />
+        <Notice icon="create-outline" message={t('study:draft.restored')} />
       )}
-      {remoteChange === 'deleted' && <Notice message={t('editor.deletedElsewhere')} />}
+      {remoteChange === 'deleted' && !isDeleting && (
+        <Notice message={t('editor.deletedElsewhere')} />
+      )}
       {remoteChange === 'edited' && hasChanges && (
         <Notice message={t('editor.changedElsewhereWhileEditing')} />
       )}
@@ -59,5 +64,5 @@ export function NoteEditorNotices({
 
 const styles = StyleSheet.create({
   container: { maxHeight: '40%', flexGrow: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingTop: spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingTop: spacing.sm },
 });

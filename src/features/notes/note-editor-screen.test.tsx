@@ -11,6 +11,8 @@ import {
   triggerSync,
 } from '../../../test/study-support';
 
+jest.useFakeTimers();
+
 const NOTE_ID = 'note-1';
 const LATER = '2099-01-01T00:00:00Z';
 
@@ -317,6 +319,8 @@ describe('the note editor', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByRole('button', { name: /Unsaved draft.*Half a thought/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Unsaved draft' })).toHaveTextContent(
+      /Half a thought/,
+    );
   });
 });

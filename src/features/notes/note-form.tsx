@@ -42,25 +42,38 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
   });
   const [pane, setPane] = useState<'note' | 'versions'>('note');
   const [writeError, setWriteError] = useState<string>();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [deletionStep, setDeletionStep] = useState<'confirming' | 'deleting' | null>(null);
   const versionCount = note?.conflictVersions.length ?? 0;
   const isNew = input.baseBody === null;
   const editingTitle = t(isNew ? 'new' : 'editor.editTitle');
 
   const goBack = (): Promise<void> => closeEditor(CommonActions.goBack());
-  const writeAndClose = (write: () => Promise<void>, successMessage: string): Promise<void> =>
-    runAction({ write, successMessage, onSuccess: goBack, onError: setWriteError });
+  const saveAndClose = (): Promise<void> =>
+    runAction({
+      write: () => saveNote(input),
+      successMessage: t('study:saved'),
+      onSuccess: goBack,
+      onError: setWriteError,
+    });
 
   const submitNote = (): void => {
     setPane('note');
     // Saving unchanged text would overwrite a newer edit from another device.
     if (note && !hasChanges) void goBack();
-    else void form.handleSubmit(() => writeAndClose(() => saveNote(input), t('study:saved')))();
+    else void form.handleSubmit(saveAndClose)();
   };
 
   const confirmDeletion = (): void => {
-    setIsConfirmingDeletion(false);
-    void writeAndClose(() => deleteNote(input), t('editor.deleted'));
+    setDeletionStep('deleting');
+    void runAction({
+      write: () => deleteNote(input),
+      successMessage: t('editor.deleted'),
+      onSuccess: goBack,
+      onError: (message) => {
+        setDeletionStep(null);
+        setWriteError(message);
+      },
+    });
   };
 
   const restoreVersion = ({ body, figureId }: ConflictVersion): void => {
@@ -92,24 +105,25 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
             formState={formState}
             storedDraft={draft.draft}
             isReadOnly={isReadOnly}
+            isDeleting={deletionStep === 'deleting'}
             writeError={writeError}
           />
           <NoteFigureField control={form.control} isReadOnly={isReadOnly} />
           <NoteBodyField control={form.control} isReadOnly={isReadOnly} autoFocus={isNew} />
           <NoteToolbar
             formState={formState}
-            onDelete={note && !isReadOnly ? () => setIsConfirmingDeletion(true) : undefined}
+            onDelete={note && !isReadOnly ? () => setDeletionStep('confirming') : undefined}
           />
         </View>
       )}
-      {isConfirmingDeletion && (
+      {deletionStep === 'confirming' && (
         <ConfirmDialog
           isDestructive
           title={t('editor.deleteTitle')}
           message={t('editor.deleteMessage')}
           confirmLabel={t('common:delete')}
           onConfirm={confirmDeletion}
-          onCancel={() => setIsConfirmingDeletion(false)}
+          onCancel={() => setDeletionStep(null)}
         />
       )}
       {discardDialog}

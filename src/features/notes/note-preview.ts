@@ -13,7 +13,7 @@ export interface NotePreview {
 }
 
 /** Returns the start of `text` on one line. Laying out a whole body would slow down the list. */
-export function createExcerpt(text: string): string {
+function createExcerpt(text: string): string {
   return text
     .trimStart()
     .slice(0, MAX_EXCERPT_LENGTH)

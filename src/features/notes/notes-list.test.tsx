@@ -9,6 +9,8 @@ import {
   triggerSync,
 } from '../../../test/study-support';
 
+jest.useFakeTimers();
+
 const RECOVERED_VERSION = {
   id: 'version-1',
   body: 'Written on the train',
@@ -100,7 +102,7 @@ describe('the notes list', () => {
 
     await fillField('Search your notes', 'barley');
 
-    expect(screen.getByText('No notes match. Try another word.')).toBeVisible();
+    expect(screen.getByText('No notes match.')).toBeVisible();
   });
 
   it('marks a note "Not synced" until the device reconnects', async () => {
@@ -136,6 +138,20 @@ describe('the notes list', () => {
     await renderApp({ tab: 'Study', services });
 
     expect(await screen.findByText(/^1 item on this device can’t be opened/)).toBeVisible();
+  });
+
+  it('offers a retry when the device’s storage cannot be read', async () => {
+    const { services, server } = await createStudyAccount();
+    server.putNote({ body: 'Still mine' });
+    const getAllKeys = jest.spyOn(services.storage, 'getAllKeys');
+    getAllKeys.mockRejectedValue(new Error('storage is unavailable'));
+    await renderApp({ tab: 'Study', services });
+    expect(await screen.findByText('We couldn’t open your work')).toBeVisible();
+
+    getAllKeys.mockRestore();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Still mine')).toBeVisible();
   });
 
   it('restores text that was written to a note deleted elsewhere', async () => {

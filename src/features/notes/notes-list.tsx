@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { NoteCard } from './note-card';
 import { NoteDraftRows } from './note-draft-rows';
 import { ReadOnlyNotice } from './read-only-notice';
 import { RecoveredEdits } from './recovered-edits';
-import { parseSearchTerms, searchNotes } from './search-notes';
+import { indexNotesInBackground, parseSearchTerms, searchNotes } from './search-notes';
 
 export function NotesList(): ReactElement {
   const { notes, recoveredEdits, loadState, unreadableCount } = useNotes();
@@ -39,6 +39,7 @@ const SearchableNotes = memo(function SearchableNotes(): ReactElement {
   const searchTerms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const results = useMemo(() => searchNotes(notes, searchTerms), [notes, searchTerms]);
   const isSearching = searchTerms.length > 0;
+  useEffect(() => indexNotesInBackground(notes), [notes]);
 
   return (
     <>
@@ -49,7 +50,12 @@ const SearchableNotes = memo(function SearchableNotes(): ReactElement {
         onChangeText={setQuery}
       />
       {isSearching && results.length === 0 ? (
-        <EmptyState icon="search-outline" title={t('noMatches')} />
+        <EmptyState
+          icon="search-outline"
+          title={t('noMatches.title')}
+          message={t('noMatches.message')}
+          action={{ label: t('noMatches.action'), onPress: () => setQuery('') }}
+        />
       ) : (
         <RecordList
           // A new query starts at the top of its results.
@@ -59,9 +65,11 @@ const SearchableNotes = memo(function SearchableNotes(): ReactElement {
           ListHeaderComponent={
             <View style={styles.header}>
               {!isSearching && <NotesNotices />}
-              <AppText variant="overline" color="accent" style={styles.count}>
-                {t(isSearching ? 'resultCount' : 'noteCount', { count: results.length })}
-              </AppText>
+              {results.length > 0 && (
+                <AppText variant="overline" color="accent" style={styles.count}>
+                  {t(isSearching ? 'resultCount' : 'noteCount', { count: results.length })}
+                </AppText>
+              )}
             </View>
           }
         />

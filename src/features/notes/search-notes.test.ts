@@ -1,4 +1,4 @@
-import { parseSearchTerms, searchNotes } from './search-notes';
+import { indexNotesInBackground, parseSearchTerms, searchNotes } from './search-notes';
 
 function isMatch(body: string, query: string, figureId: string | null = null) {
   return searchNotes([{ body, figureId }], parseSearchTerms(query)).length === 1;
@@ -38,5 +38,26 @@ describe('searchNotes', () => {
 
   it('searches the body when the linked figure is unknown', () => {
     expect(isMatch('A priest and a king', 'priest', 'figure-of-a-later-dataset')).toBe(true);
+  });
+});
+
+describe('indexNotesInBackground', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('leaves no body for the first search to read', () => {
+    const readBody = jest.fn(() => 'barley harvest');
+    const note = {
+      figureId: null,
+      get body() {
+        return readBody();
+      },
+    };
+    indexNotesInBackground([note]);
+    jest.runAllTimers();
+    readBody.mockClear();
+
+    expect(searchNotes([note], ['barley'])).toHaveLength(1);
+    expect(readBody).not.toHaveBeenCalled();
   });
 });

@@ -24,6 +24,20 @@ export function getSearchText(note: SearchableNote): string {
   return searchText;
 }
 
+/**
+ * Fills the cache one note per task, so that the first keystroke does not block on up to 5 million
+ * characters. Returns the function that cancels the work.
+ */
+export function indexNotesInBackground(notes: SearchableNote[]): () => void {
+  const pendingNotes = notes.filter((note) => !searchTextCache.has(note));
+  const intervalId = setInterval(() => {
+    const note = pendingNotes.pop();
+    if (note === undefined) clearInterval(intervalId);
+    else getSearchText(note);
+  });
+  return () => clearInterval(intervalId);
+}
+
 /** Splits `query` at whitespace. Inner punctuation stays, so "1:16" is one term. */
 export function parseSearchTerms(query: string): string[] {
   return normalizeForSearch(query)

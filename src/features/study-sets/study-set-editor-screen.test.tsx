@@ -12,6 +12,8 @@ import {
   triggerSync,
 } from '../../../test/study-support';
 
+jest.useFakeTimers();
+
 const SET_ID = 'set-1';
 
 async function openNewSet(figureIds?: string[]) {

@@ -95,7 +95,7 @@ export function StudySetForm({ setId, initialFigureIds, draft }: StudySetFormPro
         header={
           <View style={styles.fields}>
             {isUnchangedDraft && (
-              <Notice icon="pencil-outline" message={t('study:draft.restored')} />
+              <Notice icon="create-outline" message={t('study:draft.restored')} />
             )}
             <SetTextField control={control} name="title" />
             <SetTextField control={control} name="theme" />

@@ -11,6 +11,8 @@ import {
   triggerSync,
 } from '../../../test/study-support';
 
+jest.useFakeTimers();
+
 const SET_ID = 'set-1';
 
 async function openSetsList(
@@ -154,14 +156,13 @@ describe('a study set', () => {
     });
   });
 
-  it('reports missing verses offline and fetches them on retry', async () => {
+  it('reports missing verses offline and fetches them on reconnect', async () => {
     const { services } = await openSetsList();
     await act(async () => services.network.setOnline(false));
     await pressButton(/^Harvest/);
-    expect(await screen.findByText('Some verses are not saved for offline use')).toBeVisible();
+    expect(await screen.findByText('Verses not saved offline yet')).toBeVisible();
 
     await triggerSync(services);
-    await pressButton('Try again');
 
     expect(await screen.findByText('Ready offline')).toBeVisible();
   });

@@ -131,7 +131,7 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
               onPress={duplicateStudySet}
             />
             <Chip
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('detail.edit')}
               onPress={() => navigation.navigate('StudySetEditor', { setId })}
             />

@@ -10,6 +10,8 @@ import {
   pressButton,
 } from '../../../test/study-support';
 
+jest.useFakeTimers();
+
 const route = { name: 'FigureDetail', params: { figureId: 'ruth' } } as const;
 
 describe('notes on Figure Detail', () => {

@@ -18,7 +18,7 @@ export function DraftRow({ preview, onPress }: DraftRowProps): ReactElement {
   const { t } = useTranslation('study');
   return (
     <Touchable style={[cardStyles.row, styles.row]} onPress={onPress}>
-      <IconTile icon="pencil-outline" />
+      <IconTile icon="create-outline" />
       <View style={cardStyles.rowText}>
         <AppText variant="captionStrong" color="accent">
           {t('draft.label')}

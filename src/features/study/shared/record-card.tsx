@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surface },
   content: { gap: spacing.xs, padding: spacing.lg },
   footer: {
-    minHeight: 24,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -23,18 +23,24 @@ interface UnsavedChanges {
 /** Stores `unsavedInput` as a draft, and asks for confirmation before navigation discards it. */
 export function useUnsavedChanges<Input>({
   unsavedInput,
-  draft: { saveDraft, clearDraft },
+  draft: { draft: storedDraft, saveDraft, clearDraft },
   canSave = true,
 }: UnsavedChangesOptions<Input>): UnsavedChanges {
   const { t } = useTranslation('study');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isClosingRef = useRef(false);
+  // A draft that failed to load was never offered, so an untouched editor must not clear it.
+  const ownsDraftRef = useRef(storedDraft !== null);
 
   useEffect(() => {
     if (isClosingRef.current) return;
-    if (unsavedInput === null) void clearDraft();
-    else saveDraft(unsavedInput);
+    if (unsavedInput !== null) {
+      ownsDraftRef.current = true;
+      saveDraft(unsavedInput);
+    } else if (ownsDraftRef.current) {
+      void clearDraft();
+    }
   }, [unsavedInput, saveDraft, clearDraft]);
 
   usePreventRemove(canSave && unsavedInput !== null, ({ data: { action } }) => {
@@ -50,7 +56,7 @@ export function useUnsavedChanges<Input>({
     if (isClosingRef.current) return;
     isClosingRef.current = true;
     setBlockedAction(null);
-    await clearDraft();
+    if (ownsDraftRef.current) await clearDraft();
     // The user may have navigated back during the write.
     if (navigation.isFocused()) navigation.dispatch(action);
   };
