@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { dataset, getFigure } from '../src/dataset/dataset';
 import { formatVerseRef } from '../src/dataset/verse-ref';
+import { formatMeaning } from '../src/i18n/format-meaning';
 
 import { openAppAsScholar } from './support/account';
 import { exportPdf, getWordBoxes, runPopplerTool, type ExportedPdf } from './support/pdf';
@@ -37,7 +38,7 @@ test('acceptance 10: an exported set is a PDF with its title and 3 figures', asy
     .map(getFigure)
     .flatMap(({ name, meaning, role, verseRefs }) => [
       name,
-      meaning,
+      formatMeaning(meaning),
       role,
       ...verseRefs.map(formatVerseRef),
     ]);
@@ -72,7 +73,7 @@ test('a set of 60 figures keeps each figure on one page, inside the margins', as
   const pdf = await exportToOutput(page);
 
   const splitFigures = figures.filter(({ transliteration, meaning, role, verseRefs }) => {
-    const parts = [transliteration, meaning, role, ...verseRefs.map(formatVerseRef)];
+    const parts = [transliteration, formatMeaning(meaning), role, ...verseRefs.map(formatVerseRef)];
     return !pdf.pageTexts.some((text) => parts.every((part) => text.includes(part)));
   });
   expect(splitFigures.map(({ id }) => id)).toEqual([]);

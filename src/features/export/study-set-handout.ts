@@ -3,6 +3,7 @@ import type { Figure } from '@/dataset/types';
 import { formatVerseRef } from '@/dataset/verse-ref';
 import { getKnownFigures } from '@/features/study-sets/known-figures';
 import { i18n } from '@/i18n';
+import { formatMeaning } from '@/i18n/format-meaning';
 
 import { renderDiagram } from './diagram-markup';
 import { createPdfFileName } from './file-name';
@@ -33,7 +34,7 @@ function renderFigure(figure: Figure, index: number): Markup {
         <span class="pronunciation">${figure.transliteration}</span>
       </p>
       <h3>${figure.name} ${hasNamesake(figure) && markup`<small>${figure.disambiguator}</small>`}</h3>
-      <p class="meaning">${i18n.t('quoted', { text: figure.meaning })}</p>
+      <p class="meaning">${formatMeaning(figure.meaning)}</p>
       <p class="role">${figure.role}</p>
       <p class="references">${renderReferences(figure)}</p>
     </div>

@@ -11,26 +11,20 @@ import { useTranslationId } from '@/features/sync/use-preferences';
 import { usePassage } from '@/features/verse/use-passage';
 import { colors, layout, radii, spacing } from '@/theme';
 
-import {
-  getTextScale,
-  getVerseFontSize,
-  scaleText,
-  VERSE_LINE_HEIGHT_RATIO,
-  type SlideSize,
-} from './slide-metrics';
+import { getVerseSize, scaleText, SLIDE_TEXT, type Size } from './slide-metrics';
 
 interface KeyVerseProps {
   verseRef: VerseRef;
-  slideSize: SlideSize;
+  /** The space that the verse and its reference should fit. */
+  area: Size;
+  textScale: number;
 }
 
-export function KeyVerse({ verseRef, slideSize }: KeyVerseProps): ReactElement {
+export function KeyVerse({ verseRef, area, textScale }: KeyVerseProps): ReactElement {
   const { t } = useTranslation('teaching');
   const translation = useTranslationId().toUpperCase();
   const { data: passage, isFetching, refetch } = usePassage(verseRef);
   const reference = formatVerseRef(verseRef);
-  // Small phones keep the base size, because the reference is already the smallest text.
-  const referenceSize = scaleText(14, 20, Math.max(1, getTextScale(slideSize)));
 
   if (passage === undefined) {
     return (
@@ -38,10 +32,12 @@ export function KeyVerse({ verseRef, slideSize }: KeyVerseProps): ReactElement {
     );
   }
 
-  const fontSize = getVerseFontSize(slideSize, passage.text.length);
+  // Small phones keep the base size, because the reference is already the smallest text.
+  const referenceSize = scaleText(SLIDE_TEXT.reference, Math.max(1, textScale));
+  const verseArea = { ...area, height: area.height - referenceSize.lineHeight };
   return (
-    <View accessible style={styles.verse}>
-      <AppText variant="prose" style={{ fontSize, lineHeight: fontSize * VERSE_LINE_HEIGHT_RATIO }}>
+    <View accessible>
+      <AppText variant="prose" style={getVerseSize(passage.text, verseArea, textScale)}>
         {passage.text}
       </AppText>
       <AppText color="textMuted" style={referenceSize}>
@@ -79,7 +75,6 @@ function VerseStatus({ reference, isLoading, onRetry }: VerseStatusProps): React
 }
 
 const styles = StyleSheet.create({
-  verse: { gap: spacing.xs },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import type { Figure } from '@/dataset/types';
-import { spacing } from '@/theme';
+import { spacing, textStyles } from '@/theme';
 
 import { FigureSlide } from './figure-slide';
 import { BASE_SLIDE_SIZE, getTextScale, scaleText } from './slide-metrics';
@@ -31,7 +31,7 @@ export function LessonPanel({ title, figure, steps, onClose }: LessonPanelProps)
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
   } as const;
-  const headerTextSize = scaleText(12, 16, Math.max(1, getTextScale(slideSize)));
+  const headerTextSize = scaleText(textStyles.overline, Math.max(1, getTextScale(slideSize)));
 
   return (
     <View style={styles.panel}>

@@ -45,7 +45,7 @@ describe('a slide', () => {
     expect(screen.getByRole('heading', { name: 'Ruth' })).toBeOnTheScreen();
     for (const text of [
       'רוּת',
-      '“uncertain; perhaps friend”',
+      'uncertain; perhaps “friend”',
       'Great-grandmother of David',
       'Ruth 1:16 · WEB',
     ]) {
