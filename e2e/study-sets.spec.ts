@@ -23,6 +23,7 @@ test('figures are reordered by drag, and the order survives a restart', async ({
   await dragSetFigure(page, 'Naomi', 'Ruth');
   await tapButton(page, 'Save');
   await expect(getVisibleText(page, 'Present')).toBeVisible();
+  await expect(getSetFigureNames(page)).toHaveText(['Boaz', 'Ruth', 'Naomi']);
 
   await openApp(page);
   await openStudySection(page, 'Study Sets');

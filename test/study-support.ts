@@ -4,7 +4,7 @@ import type { TestServices } from './create-test-services';
 import { FakeSyncServer } from './fake-sync-server';
 import { createSignedInServices, type AccountTestServices } from './signed-in-services';
 
-interface StudyAccount {
+export interface StudyAccount {
   services: AccountTestServices;
   server: FakeSyncServer;
 }

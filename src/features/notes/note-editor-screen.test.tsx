@@ -1,39 +1,22 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createErrorResponse } from '../../../dev/fake-account-routes';
+import {
+  NOTE_ID,
+  openNewNote,
+  openSavedNote,
+  queryBodyField,
+} from '../../../test/note-editor-support';
 import { renderApp } from '../../../test/render-app';
 import {
   createStudyAccount,
   fillField,
   pressButton,
-  selectTab,
   triggerSync,
 } from '../../../test/study-support';
 
 jest.useFakeTimers();
-
-const NOTE_ID = 'note-1';
-const LATER = '2099-01-01T00:00:00Z';
-
-async function openNewNote() {
-  const account = await createStudyAccount();
-  await renderApp({ tab: 'Study', services: account.services });
-  await pressButton('New note');
-  return account;
-}
-
-async function openSavedNote(fields = {}, entitlementStatus: 'active' | 'refunded' = 'active') {
-  const account = await createStudyAccount(entitlementStatus);
-  account.server.putNote({ id: NOTE_ID, body: 'Saved text', ...fields });
-  await renderApp({ tab: 'Study', services: account.services });
-  await pressButton(/Saved text/);
-  return account;
-}
-
-function queryBodyField() {
-  return screen.queryByLabelText('Note text');
-}
 
 describe('saving a note', () => {
   it('stores the text as typed and says "Saved"', async () => {
@@ -187,12 +170,25 @@ describe('closing the note editor', () => {
     const { services, server } = await openSavedNote();
     await fillField('Note text', 'Saved text, extended');
     screen.unmount();
-    server.putNote({ id: NOTE_ID, body: '', deleted: true, updatedAt: LATER });
+    server.putNote({ id: NOTE_ID, body: '', deleted: true, updatedAt: '2099-01-01T00:00:00Z' });
 
     await renderApp({ tab: 'Study', services });
     await pressButton(/Unsaved draft/);
 
     expect(queryBodyField()).toHaveDisplayValue('Saved text, extended');
+  });
+
+  it('keeps the draft when the account reaches 500 notes during the edit', async () => {
+    const { services, server } = await openNewNote();
+    await fillField('Note text', 'Half a thought');
+    for (let index = 0; index < 500; index += 1) server.putNote();
+    await triggerSync(services);
+    await pressButton('Save');
+    expect(screen.getByText(/^You have 500 notes/)).toBeVisible();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Unsaved draft')).toBeVisible();
   });
 
   it('leaves no draft after a save', async () => {
@@ -214,80 +210,6 @@ describe('closing the note editor', () => {
 
     expect(server.notes.get(NOTE_ID)?.deleted).toBe(true);
     expect(screen.getByText('No notes yet.')).toBeVisible();
-  });
-});
-
-describe('a change from another device', () => {
-  it('does not replace typed text', async () => {
-    const { services, server } = await openSavedNote();
-    await fillField('Note text', 'Typed here');
-
-    server.putNote({ id: NOTE_ID, body: 'Typed there', updatedAt: LATER });
-    await triggerSync(services);
-
-    expect(queryBodyField()).toHaveDisplayValue('Typed here');
-    expect(screen.getByText(/When you save, both versions are kept/)).toBeVisible();
-  });
-
-  it('can be loaded into an unchanged editor', async () => {
-    const { services, server } = await openSavedNote();
-    server.putNote({ id: NOTE_ID, body: 'Typed there', updatedAt: LATER });
-    await triggerSync(services);
-
-    await pressButton('Show latest');
-
-    expect(queryBodyField()).toHaveDisplayValue('Typed there');
-  });
-
-  it('is not overwritten by saving an unchanged editor', async () => {
-    const { services, server } = await openSavedNote();
-    server.putNote({ id: NOTE_ID, body: 'Typed there', updatedAt: LATER });
-    await triggerSync(services);
-
-    await pressButton('Save');
-
-    expect(server.notes.get(NOTE_ID)?.body).toBe('Typed there');
-  });
-
-  it('that deletes the note leaves the text in the editor to save', async () => {
-    const { services, server } = await openSavedNote();
-    server.putNote({ id: NOTE_ID, body: '', deleted: true, updatedAt: LATER });
-    await triggerSync(services);
-    expect(screen.getByText(/deleted on another device/)).toBeVisible();
-
-    await pressButton('Save');
-
-    expect(server.notes.get(NOTE_ID)).toMatchObject({ body: 'Saved text', deleted: false });
-  });
-});
-
-describe('a conflict version', () => {
-  const conflictVersions = [
-    { id: 'version-1', body: 'Losing text', figureId: null, updatedAt: '2026-03-01T10:00:00Z' },
-  ];
-
-  async function confirmVersionAction(name: string, dialogTitle: string) {
-    await selectTab('Other versions (1)');
-    await pressButton(name);
-    await pressButton(name, within(screen.getByLabelText(dialogTitle)));
-  }
-
-  it('becomes the note when it is restored and saved', async () => {
-    const { server } = await openSavedNote({ conflictVersions });
-
-    await confirmVersionAction('Restore', 'Restore this version?');
-    await pressButton('Save');
-
-    expect(server.notes.get(NOTE_ID)).toMatchObject({ body: 'Losing text', conflictVersions: [] });
-  });
-
-  it('is removed when it is dismissed', async () => {
-    const { server } = await openSavedNote({ conflictVersions });
-
-    await confirmVersionAction('Dismiss', 'Dismiss this text?');
-
-    expect(server.notes.get(NOTE_ID)).toMatchObject({ body: 'Saved text', conflictVersions: [] });
-    expect(queryBodyField()).toHaveDisplayValue('Saved text');
   });
 });
 

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -12,8 +12,9 @@ import { useHasPremium } from '@/features/purchase/entitlement-context';
 import { useRecordAction } from '@/features/study/shared/use-record-action';
 import { useUnsavedChanges } from '@/features/study/shared/use-unsaved-changes';
 import type { ConflictVersion, NoteInput } from '@/features/sync/study-data';
+import { MAX_NOTE_COUNT } from '@/features/sync/study-data-rules';
 import type { Draft } from '@/features/sync/use-draft';
-import { useNoteActions } from '@/features/sync/use-notes';
+import { useNoteActions, useNotes } from '@/features/sync/use-notes';
 
 import { ConflictVersionList } from './conflict-version-list';
 import { NoteBodyField } from './note-body-field';
@@ -35,10 +36,11 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
   const runAction = useRecordAction();
   const formState = useNoteForm({ noteId, initialFigureId, storedDraft: draft.draft });
   const { form, note, input, hasChanges } = formState;
+  const exceedsLimit = useNotes().notes.length >= MAX_NOTE_COUNT && note === undefined;
   const { discardDialog, closeEditor } = useUnsavedChanges({
     unsavedInput: hasChanges ? input : null,
     draft,
-    canSave: !isReadOnly,
+    canSave: !isReadOnly && !exceedsLimit,
   });
   const [pane, setPane] = useState<'note' | 'versions'>('note');
   const [writeError, setWriteError] = useState<string>();
@@ -61,6 +63,11 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
     // Saving unchanged text would overwrite a newer edit from another device.
     if (note && !hasChanges) void goBack();
     else void form.handleSubmit(saveAndClose)();
+  };
+
+  const requestDeletion = (): void => {
+    Keyboard.dismiss();
+    setDeletionStep('confirming');
   };
 
   const confirmDeletion = (): void => {
@@ -112,7 +119,7 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
           <NoteBodyField control={form.control} isReadOnly={isReadOnly} autoFocus={isNew} />
           <NoteToolbar
             formState={formState}
-            onDelete={note && !isReadOnly ? () => setDeletionStep('confirming') : undefined}
+            onDelete={note && !isReadOnly ? requestDeletion : undefined}
           />
         </View>
       )}

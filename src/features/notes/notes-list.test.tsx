@@ -23,7 +23,7 @@ describe('the notes list', () => {
     await renderApp({ tab: 'Study' });
 
     expect(screen.getByRole('button', { name: 'Unlock Scholar' })).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Already have Scholar? Sign in' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Have Scholar? Sign in' })).toBeVisible();
   });
 
   it('opens the Paywall when a free user starts a note', async () => {

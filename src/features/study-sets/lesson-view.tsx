@@ -30,6 +30,8 @@ interface LessonViewProps {
   syncBadge?: ReactNode;
 }
 
+const LONG_TITLE_LENGTH = 32;
+
 /** A user's study set or a starter lesson, with the actions that both offer. */
 export function LessonView({
   lesson: { title, theme, figureIds },
@@ -48,18 +50,21 @@ export function LessonView({
       <ScreenHeader>{headerActions}</ScreenHeader>
       <FlashList
         data={figureIds}
-        keyExtractor={(figureId) => figureId}
+        // Keyed by index, so that the views, which a screen reader follows, stay in lesson order.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => <LessonFigureRow figureId={item} position={index + 1} />}
         ItemSeparatorComponent={RowSeparator}
         contentContainerStyle={styles.content}
-        // The default would scroll along with the first figure when the set is reordered.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.summary}>
             <AppText variant="overline" color="accent">
               {`${kindLabel} · ${t('common:figureCount', { count: figureIds.length })}`}
             </AppText>
-            <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'display'}
+              role="heading"
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </AppText>
             {theme !== '' && (

@@ -12,9 +12,13 @@ import { ScreenHeader } from '@/components/screen-header';
 import { useRecordAction } from '@/features/study/shared/use-record-action';
 import { useUnsavedChanges } from '@/features/study/shared/use-unsaved-changes';
 import type { StudySetInput } from '@/features/sync/study-data';
-import { studySetFieldsSchema, type StudySetFields } from '@/features/sync/study-data-rules';
+import {
+  MAX_SET_COUNT,
+  studySetFieldsSchema,
+  type StudySetFields,
+} from '@/features/sync/study-data-rules';
 import type { Draft } from '@/features/sync/use-draft';
-import { useStudySet, useStudySetActions } from '@/features/sync/use-study-sets';
+import { useStudySetActions, useStudySets } from '@/features/sync/use-study-sets';
 import { layout, spacing } from '@/theme';
 
 import { SetFiguresField } from './set-figures-field';
@@ -42,7 +46,8 @@ export function StudySetForm({ setId, initialFigureIds, draft }: StudySetFormPro
   const prefetchLesson = useLessonPrefetch();
   const runAction = useRecordAction();
   const [writeError, setWriteError] = useState<string>();
-  const liveSet = useStudySet(setId);
+  const { studySets } = useStudySets();
+  const liveSet = studySets.find(({ id }) => id === setId);
   const [openedSet] = useState(liveSet);
   const openedFields = openedSet ?? { title: '', theme: '', figureIds: initialFigureIds };
 
@@ -61,6 +66,7 @@ export function StudySetForm({ setId, initialFigureIds, draft }: StudySetFormPro
   const { discardDialog, closeEditor } = useUnsavedChanges({
     unsavedInput: hasChanges ? input : null,
     draft,
+    canSave: liveSet !== undefined || studySets.length < MAX_SET_COUNT,
   });
 
   const saveAndClose = (fields: StudySetFields): Promise<void> =>

@@ -15,7 +15,7 @@ import { UnloadedState } from '@/features/study/shared/storage-states';
 import { useRecordAction } from '@/features/study/shared/use-record-action';
 import type { StudySetFields } from '@/features/sync/study-data-rules';
 import { SyncBadge } from '@/features/sync/sync-badge';
-import { useStudySetActions, useStudySets } from '@/features/sync/use-study-sets';
+import { useStudySet, useStudySetActions, useStudySets } from '@/features/sync/use-study-sets';
 import { useServices } from '@/services/services-context';
 
 import { createCopyTitle } from './create-copy-title';
@@ -78,12 +78,12 @@ function getStarterLesson(lessonId: string): StudySetFields {
 function OwnStudySet({ setId }: { setId: string }): ReactElement {
   const { t } = useTranslation(['studySets', 'common']);
   const navigation = useNavigation();
-  const { studySets, loadState } = useStudySets();
+  const { loadState } = useStudySets();
   const { deleteStudySet, retryStudySet } = useStudySetActions();
   const copyStudySet = useCopyStudySet();
   const runAction = useRecordAction();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const studySet = studySets.find(({ id }) => id === setId);
+  const studySet = useStudySet(setId);
 
   if (studySet === undefined) {
     return (
