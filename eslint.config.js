@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -10,7 +12,11 @@ module.exports = defineConfig([
   globalIgnores(['build', 'server', 'android', 'ios', '**/.expo', 'src/services/api/schema.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      // dev/ has its own package.json but uses the root's packages.
+      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+    },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
