@@ -6,10 +6,10 @@ import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { dataset } from '@/dataset/dataset';
 import type { GenealogyGroup } from '@/dataset/types';
-import { colors, layout, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import type { SectionKind } from './comparison-sections';
-import { COLUMN_GAP } from './names-row';
+import { COLUMN_GAP, LIST_PADDING } from './names-row';
 import type { SectionText } from './section-text';
 
 const SECTION_ICONS: Record<SectionKind, IconName> = {
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   columns: {
     flexDirection: 'row',
     gap: COLUMN_GAP,
-    paddingHorizontal: layout.screenPadding,
+    paddingHorizontal: LIST_PADDING,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { dataset } from '@/dataset/dataset';
 import { playSelectionHaptic } from '@/services/haptics';
-import { layout, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { ColumnHeadings, GroupHeading, SectionHeading } from './comparison-headings';
 import { buildComparisonRows, type ComparisonRow } from './comparison-rows';
 import { JumpBar } from './jump-bar';
-import { NamesRow } from './names-row';
+import { LIST_PADDING, NamesRow } from './names-row';
 import { NoteCard } from './note-card';
 import { getSectionText } from './section-text';
 
@@ -73,5 +73,5 @@ export function ComparisonList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.xl },
 });

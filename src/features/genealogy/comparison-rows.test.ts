@@ -19,7 +19,7 @@ it.each(['matthew', 'luke'] as const)('lists every entry of %s once, in order', 
 it('starts a section wherever the lists meet or part', () => {
   const sections = rows
     .filter(({ type }) => type === 'section')
-    .map(({ section: { kind, matthew, luke } }) => [kind, matthew[0]?.name, luke[0].name]);
+    .map(({ section: { kind, matthew, luke } }) => [kind, matthew[0]?.name, luke[0]?.name]);
 
   expect(sections).toEqual([
     ['lukeOnly', undefined, 'Adam'],

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  nameText: { fontSize: 17, lineHeight: 22 },
+  nameText: { fontSize: 16, lineHeight: 22 },
   caption: { fontSize: 12, lineHeight: 16 },
   verse: { ...touchTarget, minWidth: layout.minTouchSize, maxWidth: '100%', alignItems: 'center' },
   verseWithBook: { paddingHorizontal: spacing.sm },

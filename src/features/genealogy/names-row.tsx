@@ -7,7 +7,9 @@ import type { NameCell } from './comparison-rows';
 import type { SectionKind } from './comparison-sections';
 import { NameCard } from './name-card';
 
-export const COLUMN_GAP = spacing.md;
+/** Both are narrow so that the longest name and its verse share one line at 320 pt. */
+export const COLUMN_GAP = spacing.sm;
+export const LIST_PADDING = spacing.md;
 
 const LINE_WIDTH = 2;
 const ROW_PADDING = 6;
@@ -54,7 +56,8 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     width: LINE_WIDTH,
-    alignSelf: 'center',
+    left: '50%',
+    marginLeft: -LINE_WIDTH / 2,
     backgroundColor: colors.edge,
   },
   bar: { backgroundColor: colors.accent },

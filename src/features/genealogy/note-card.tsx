@@ -48,7 +48,7 @@ export function NoteCard({ note }: { note: GenealogyNote }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.xs },
+  row: { paddingVertical: spacing.xs },
   card: { gap: spacing.xs, paddingBottom: spacing.sm },
   interpretation: {
     borderWidth: 1,

@@ -20,6 +20,7 @@ export function getSectionText(
   const isRepeated = sections.find((other) => other.kind === kind) !== section;
   const options = {
     context: isRepeated ? 'again' : undefined,
+    next: sections[sections.indexOf(section) + 1]?.matthew[0]?.name,
     previous: sections[sections.indexOf(section) - 1]?.luke.at(-1)?.name,
     first: luke[0]?.name,
     last: luke.at(-1)?.name,

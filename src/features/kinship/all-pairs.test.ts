@@ -1,6 +1,7 @@
 import { dataset } from '@/dataset/dataset';
 
 import { describeKinship } from './describe-kinship';
+import { findTies } from './find-ties';
 import { listFigureIds } from './kinship-graph';
 import type { Term } from './terms';
 
@@ -37,7 +38,7 @@ const pairs = figureIds.flatMap((fromId, index) =>
     fromId,
     toId,
     forward: describeKinship(fromId, toId),
-    backward: describeKinship(toId, fromId),
+    backwardTies: findTies(toId, fromId),
   })),
 );
 
@@ -52,11 +53,12 @@ function collectReachableIds(figureId: string, listNeighborIds: (id: string) => 
   return reachedIds;
 }
 
+/** Returns a lookup of the figures that each figure reaches, itself included. */
 function indexReachableIds(listNeighborIds: (id: string) => string[]) {
-  const neighborIds = Object.fromEntries(figureIds.map((id) => [id, listNeighborIds(id)]));
-  return Object.fromEntries(
-    figureIds.map((id) => [id, collectReachableIds(id, (otherId) => neighborIds[otherId])]),
+  const reachableIds = new Map(
+    figureIds.map((id) => [id, collectReachableIds(id, listNeighborIds)]),
   );
+  return (figureId: string) => reachableIds.get(figureId) ?? new Set<string>();
 }
 
 it('covers 11,476 pairs', () => {
@@ -64,16 +66,15 @@ it('covers 11,476 pairs', () => {
 });
 
 it('finds a chain exactly when records connect the pair', () => {
-  const connectedIds = indexReachableIds((id) =>
+  const getConnectedIds = indexReachableIds((id) =>
     records
-      .map(({ fromId, toId }) => [fromId, toId])
-      .filter((ids) => ids.includes(id))
-      .flat(),
+      .filter(({ fromId, toId }) => fromId === id || toId === id)
+      .flatMap(({ fromId, toId }) => [fromId, toId]),
   );
 
   expect(
     listFailingPairs(
-      ({ fromId, toId, forward }) => connectedIds[fromId].has(toId) === forward.ties.length > 0,
+      ({ fromId, toId, forward }) => getConnectedIds(fromId).has(toId) === forward.ties.length > 0,
     ),
   ).toEqual([]);
 });
@@ -99,13 +100,13 @@ it('leads from one figure to the other over cited records, repeating no figure',
 });
 
 it('gives the reversed chain and the inverse term for the reversed pair', () => {
-  const failingPairs = listFailingPairs(({ forward, backward }) => {
+  const failingPairs = listFailingPairs(({ forward, backwardTies }) => {
     const expected = forward.ties.map(({ kind, chain, relation }) => [
       kind,
       listFigureIds(chain).reverse(),
       relation && { ...relation, term: invertTerm(relation.term) },
     ]);
-    const actual = backward.ties.map(({ kind, chain, relation }) => [
+    const actual = backwardTies.map(({ kind, chain, relation }) => [
       kind,
       listFigureIds(chain),
       relation,
@@ -118,16 +119,18 @@ it('gives the reversed chain and the inverse term for the reversed pair', () => 
 
 describe('descent', () => {
   const descents = records.filter(({ type }) => type === 'parent_child' || type === 'descent');
-  const ancestorIds = indexReachableIds((id) =>
+  const getAncestorIds = indexReachableIds((id) =>
     descents.filter(({ toId }) => toId === id).map(({ fromId }) => fromId),
   );
 
   it('gives a direct line exactly when one figure descends from the other', () => {
-    const failingPairs = listFailingPairs(({ fromId, toId, forward, backward }) => {
-      const hasDirectLine = [...forward.ties, ...backward.ties].some(({ chain }) =>
+    const failingPairs = listFailingPairs(({ fromId, toId, forward, backwardTies }) => {
+      const hasDirectLine = [...forward.ties, ...backwardTies].some(({ chain }) =>
         chain.every(({ type }) => type === 'down'),
       );
-      return hasDirectLine === (ancestorIds[fromId].has(toId) || ancestorIds[toId].has(fromId));
+      return (
+        hasDirectLine === (getAncestorIds(fromId).has(toId) || getAncestorIds(toId).has(fromId))
+      );
     });
 
     expect(failingPairs).toEqual([]);
@@ -137,7 +140,7 @@ describe('descent', () => {
     const failingPairs = listFailingPairs(
       ({ fromId, toId, forward }) =>
         forward.ties.some(({ kind, relation }) => kind === 'family' && relation) ||
-        ![...ancestorIds[fromId]].some((id) => ancestorIds[toId].has(id)),
+        ![...getAncestorIds(fromId)].some((id) => getAncestorIds(toId).has(id)),
     );
 
     expect(failingPairs).toEqual([]);

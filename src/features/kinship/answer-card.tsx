@@ -13,11 +13,13 @@ import type { KinshipDescription } from './describe-kinship';
 export function AnswerCard({ description }: { description: KinshipDescription }): ReactElement {
   const { t } = useTranslation('kinship');
   const { headline, otherSentences, ties } = description;
+  const kinds = ties.map(({ kind }) => kind);
+  const hasFamilyAndMarriage = kinds.includes('family') && kinds.includes('marriage');
   useAnnouncement(headline);
   return (
     <View style={[cardStyles.card, styles.card]}>
       <AppText variant="overline" color="accent" align="center">
-        {t(`kind.${ties[0]?.kind ?? 'none'}`)}
+        {t(`kind.${hasFamilyAndMarriage ? 'familyAndMarriage' : (kinds[0] ?? 'none')}`)}
       </AppText>
       <AppText variant="heading" align="center" role="heading" selectable>
         {headline}

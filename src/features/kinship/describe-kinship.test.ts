@@ -99,7 +99,7 @@ describe('explanation', () => {
     [MARY, 'david', 'Mary is Joseph’s wife. Joseph is David’s descendant, 30 generations apart.'],
     ['peter', 'paul', 'Peter is Mark’s companion. Mark is Paul’s companion.'],
   ])('states the parts of the chain from %s to %s', (fromId, toId, expected) => {
-    expect(describeKinship(fromId, toId).ties[0].explanation.join(' ')).toBe(expected);
+    expect(describeKinship(fromId, toId).ties[0]?.explanation.join(' ')).toBe(expected);
   });
 
   it('does not present a chain through a disciple as family', () => {
@@ -127,10 +127,10 @@ describe('caveats', () => {
       'This tree records 2 lines of descent between them. None is shorter than this one.',
     ],
   ])('qualifies the chain from %s to %s', (fromId, toId, expected) => {
-    expect(describeKinship(fromId, toId).ties[0].caveats).toContain(expected);
+    expect(describeKinship(fromId, toId).ties[0]?.caveats).toContain(expected);
   });
 
   it('has none for a mother and her son', () => {
-    expect(describeKinship(MARY, 'jesus').ties[0].caveats).toEqual([]);
+    expect(describeKinship(MARY, 'jesus').ties[0]?.caveats).toEqual([]);
   });
 });
