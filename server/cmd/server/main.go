@@ -59,7 +59,7 @@ func runCommand(ctx context.Context, arguments []string, variables map[string]st
 func serveAPI(ctx context.Context, variables map[string]string) error {
 	settings, settingsErr := config.Load[config.Config](variables)
 	smtpSettings, smtpErr := config.Load[config.SMTP](variables)
-	stores, storesErr := billing.LoadStores(os.Environ(), billing.LiveEndpoints, app.GetSystemTime)
+	stores, storesErr := billing.LoadStores(variables, billing.LiveEndpoints, app.GetSystemTime)
 	if err := errors.Join(settingsErr, smtpErr, storesErr); err != nil {
 		return err
 	}

@@ -40,6 +40,12 @@ func TestServe_NamesEveryMissingVariable(t *testing.T) {
 	}
 }
 
+func TestServe_RefusesPartlyConfiguredStore(t *testing.T) {
+	err := runCommand(t.Context(), []string{"serve"}, map[string]string{"APP_STORE_BUNDLE_ID": "test.example.app"})
+
+	assert.ErrorContains(t, err, "APP_STORE_KEY_ID")
+}
+
 func TestServe_RefusesUnmigratedDatabase(t *testing.T) {
 	err := runCommand(t.Context(), []string{"serve"}, createEmptyDatabase(t))
 

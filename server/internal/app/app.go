@@ -59,7 +59,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := migrations.CheckApplied(ctx, db); err != nil {
 		return nil, errors.Join(err, application.Close())
 	}
-	if err := application.buildServices(settings, dependencies); err != nil {
+	if err := application.buildServices(ctx, settings, dependencies); err != nil {
 		return nil, errors.Join(err, application.Close())
 	}
 	return application, nil

@@ -11,16 +11,24 @@ import (
 	"biblefamilytree/server/internal/liveupdate"
 	"biblefamilytree/server/internal/ratelimit"
 	"biblefamilytree/server/internal/studydata"
+	"biblefamilytree/server/internal/verse"
 )
 
 // buildServices creates the services, the background workers and the router.
-func (a *App) buildServices(settings config.Config, dependencies Dependencies) (err error) {
+func (a *App) buildServices(ctx context.Context, settings config.Config, dependencies Dependencies) error {
 	now, logger := dependencies.Now, dependencies.Logger
+	passages, err := verse.NewPassages(ctx, a.DB)
+	if err != nil {
+		return err
+	}
+	a.Sessions, err = auth.NewSessions(ctx, a.DB, settings.SessionSecret, now)
+	if err != nil {
+		return err
+	}
 	limiter := ratelimit.New(a.Redis, settings.RedisKeyPrefix, now)
 	hub := liveupdate.NewHub(a.Redis, settings.RedisKeyPrefix, logger)
-	a.Sessions = auth.NewSessions(a.DB, settings.SessionSecret, now)
 	a.Accounts = auth.NewAccounts(a.DB, now, studydata.DeleteUserData)
-	a.Billing = billing.New(dependencies.Stores, a.DB, a.Redis, settings.RedisKeyPrefix, now, logger)
+	a.Billing = billing.New(dependencies.Stores, a.DB, jobs.NewQueue(a.Redis, settings.RedisKeyPrefix), limiter, now, logger)
 
 	scheduledTasks := append(a.Billing.GetScheduledTasks(), jobs.ScheduledTask{
 		Name:     "purge expired codes and sessions",
@@ -32,6 +40,7 @@ func (a *App) buildServices(settings config.Config, dependencies Dependencies) (
 
 	handler := &httpapi.Handler{
 		DB:          a.DB,
+		Passages:    passages,
 		SignIn:      auth.NewSignIn(settings.SignIn, a.Accounts, a.Sessions, limiter, dependencies.Mailer),
 		Sessions:    a.Sessions,
 		Accounts:    a.Accounts,

@@ -13,6 +13,7 @@ import (
 
 	"biblefamilytree/server/api"
 	"biblefamilytree/server/internal/apperror"
+	"biblefamilytree/server/internal/database"
 )
 
 const (
@@ -50,16 +51,21 @@ type Principal struct {
 // Sessions issues, checks and revokes session tokens. A token is a JWT that names a row of the
 // sessions table. It has no expiry claim: the row decides whether it is valid.
 type Sessions struct {
-	db     *gorm.DB
-	secret []byte
-	now    func() time.Time
-	parser *jwt.Parser
+	db               *gorm.DB
+	sessionStatement *sql.Stmt
+	secret           []byte
+	now              func() time.Time
+	parser           *jwt.Parser
 }
 
 // NewSessions returns a Sessions that signs tokens with secret.
-func NewSessions(db *gorm.DB, secret string, now func() time.Time) *Sessions {
+func NewSessions(ctx context.Context, db *gorm.DB, secret string, now func() time.Time) (*Sessions, error) {
+	sessionStatement, err := database.Prepare(ctx, db, SessionQuery)
+	if err != nil {
+		return nil, fmt.Errorf("prepare session query: %w", err)
+	}
 	parser := jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}))
-	return &Sessions{db: db, secret: []byte(secret), now: now, parser: parser}
+	return &Sessions{db: db, sessionStatement: sessionStatement, secret: []byte(secret), now: now, parser: parser}, nil
 }
 
 // Create starts a session for userID and returns its token.
@@ -83,7 +89,7 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Principal, e
 	principal := Principal{UserID: claims.Subject, SessionID: claims.ID}
 	var isDeleted bool
 	var lastUsedAt sql.NullTime
-	err := s.db.ConnPool.QueryRowContext(ctx, SessionQuery, principal.SessionID, principal.UserID).
+	err := s.sessionStatement.QueryRowContext(ctx, principal.SessionID, principal.UserID).
 		Scan(&isDeleted, &principal.SyncCursor, &lastUsedAt)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):

@@ -3,11 +3,13 @@ package auth
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net/netip"
 
 	"biblefamilytree/server/api"
 	"biblefamilytree/server/internal/apperror"
 	"biblefamilytree/server/internal/config"
+	"biblefamilytree/server/internal/database"
 	"biblefamilytree/server/internal/ratelimit"
 )
 
@@ -44,6 +46,10 @@ func (s *SignIn) RequestCode(ctx context.Context, emailInput string, clientIP ne
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
 		return err
+	}
+	// A code that cannot be stored would be mailed in vain and use up the address's limit.
+	if err := database.Ping(ctx, s.codes.db); err != nil {
+		return fmt.Errorf("ping MySQL: %w", err)
 	}
 	emailLimits := getEmailLimits(s.settings, email)
 	eventID, err := s.limiter.Reserve(ctx, append(emailLimits, getIPCodeLimit(s.settings, clientIP))...)

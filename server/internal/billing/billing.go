@@ -7,7 +7,6 @@ import (
 	"maps"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"biblefamilytree/server/internal/appstore"
@@ -50,8 +49,7 @@ type Billing struct {
 }
 
 // New returns a Billing for stores. The caller runs RunWorker and the tasks of GetScheduledTasks.
-func New(stores Stores, db *gorm.DB, redisClient *redis.Client, redisKeyPrefix string, now func() time.Time, logger *slog.Logger) *Billing {
-	queue := jobs.NewQueue(redisClient, redisKeyPrefix)
+func New(stores Stores, db *gorm.DB, queue *jobs.Queue, limiter *ratelimit.Limiter, now func() time.Time, logger *slog.Logger) *Billing {
 	return &Billing{
 		Entitlements: &entitlement.Service{
 			DB:                db,
@@ -63,7 +61,7 @@ func New(stores Stores, db *gorm.DB, redisClient *redis.Client, redisKeyPrefix s
 		},
 		stores:  stores,
 		queue:   queue,
-		limiter: ratelimit.New(redisClient, redisKeyPrefix, now),
+		limiter: limiter,
 		logger:  logger,
 	}
 }

@@ -53,10 +53,9 @@ type googlePlayVariables struct {
 	PushAccountEmail string `env:"PUSH_ACCOUNT_EMAIL,notEmpty"`
 }
 
-// LoadStores creates the store clients from environment, which has the form of os.Environ.
+// LoadStores creates the store clients from the environment variables.
 // A store without any variable is left out. A store with some of its variables is an error.
-func LoadStores(environment []string, endpoints Endpoints, now func() time.Time) (Stores, error) {
-	variables := env.ToMap(environment)
+func LoadStores(variables map[string]string, endpoints Endpoints, now func() time.Time) (Stores, error) {
 	stores := Stores{TestAccountEmails: strings.Split(variables["STORE_TEST_ACCOUNT_EMAILS"], ",")}
 	var err error
 	if hasVariable(variables, appStorePrefix) {

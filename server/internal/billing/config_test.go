@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -41,7 +42,7 @@ func loadStores(t *testing.T, appStore *appstoretest.Store, googlePlay *googlepl
 		"GOOGLE_PLAY_PUSH_ACCOUNT_EMAIL=" + googlePlay.Config.PushAccountEmail,
 	}
 	endpoints := billing.Endpoints{AppStore: appStore.Config.Endpoints, GooglePlay: googlePlay.Config.Endpoints}
-	return billing.LoadStores(append(environment, overrides...), endpoints, time.Now)
+	return billing.LoadStores(env.ToMap(append(environment, overrides...)), endpoints, time.Now)
 }
 
 func TestLoadStores_ConnectsBothStores(t *testing.T) {
@@ -83,7 +84,7 @@ func TestLoadStores_NamesUnusableSetting(t *testing.T) {
 }
 
 func TestLoadStores_OmitsStoreWithoutVariables(t *testing.T) {
-	stores, err := billing.LoadStores([]string{"APP_STORE_BUNDLE_ID="}, billing.Endpoints{}, time.Now)
+	stores, err := billing.LoadStores(map[string]string{"APP_STORE_BUNDLE_ID": ""}, billing.Endpoints{}, time.Now)
 
 	require.NoError(t, err)
 	assert.Nil(t, stores.AppStore)
@@ -91,9 +92,9 @@ func TestLoadStores_OmitsStoreWithoutVariables(t *testing.T) {
 }
 
 func TestLoadStores_SplitsTestAccountEmails(t *testing.T) {
-	environment := []string{"STORE_TEST_ACCOUNT_EMAILS=review@example.test,tester@example.test"}
+	variables := map[string]string{"STORE_TEST_ACCOUNT_EMAILS": "review@example.test,tester@example.test"}
 
-	stores, err := billing.LoadStores(environment, billing.Endpoints{}, time.Now)
+	stores, err := billing.LoadStores(variables, billing.Endpoints{}, time.Now)
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{"review@example.test", "tester@example.test"}, stores.TestAccountEmails)

@@ -19,11 +19,12 @@ import (
 const (
 	poolSize              = 25
 	connectionMaxLifetime = 30 * time.Minute
-	// Each connection prepares its own copy, and MySQL allows 16,382 in total by default.
-	maxPreparedStatements = 100
 )
 
 // Open connects to the database that databaseURL names.
+//
+// GORM's PrepareStmt stays off. With it, a transaction waits for a statement that another request
+// is preparing, while that request waits for a connection: a full pool deadlocks.
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	driverConfig, err := parseURL(databaseURL)
 	if err != nil {
@@ -39,8 +40,6 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 		// returned errors instead.
 		Logger:                 logger.Discard,
 		TranslateError:         true,
-		PrepareStmt:            true,
-		PrepareStmtMaxSize:     maxPreparedStatements,
 		SkipDefaultTransaction: true,
 		NowFunc:                func() time.Time { return time.Now().UTC() },
 	})
@@ -48,6 +47,15 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 		return nil, errors.Join(fmt.Errorf("initialize GORM: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+// Prepare returns a statement for a frequent query. It survives reconnects and is valid until Close.
+func Prepare(ctx context.Context, db *gorm.DB, query string) (*sql.Stmt, error) {
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	return pool.PrepareContext(ctx, query)
 }
 
 // Ping checks that MySQL answers.

@@ -13,11 +13,13 @@ import (
 	"biblefamilytree/server/internal/database"
 	"biblefamilytree/server/internal/liveupdate"
 	"biblefamilytree/server/internal/studydata"
+	"biblefamilytree/server/internal/verse"
 )
 
 // Handler implements the generated api.StrictServerInterface, with one file per group of routes.
 type Handler struct {
 	DB          *gorm.DB
+	Passages    *verse.Passages
 	SignIn      *auth.SignIn
 	Sessions    *auth.Sessions
 	Accounts    *auth.Accounts

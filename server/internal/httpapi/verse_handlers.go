@@ -25,7 +25,7 @@ func (h *Handler) GetVerses(ctx context.Context, request api.GetVersesRequestObj
 	if params.To != nil {
 		reference.To = *params.To
 	}
-	passage, err := verse.GetPassage(ctx, h.DB, params.Translation, reference)
+	passage, err := h.Passages.GetPassage(ctx, params.Translation, reference)
 	if err != nil {
 		return nil, err
 	}

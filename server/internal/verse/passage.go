@@ -2,6 +2,7 @@ package verse
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"strings"
 
@@ -9,6 +10,7 @@ import (
 
 	"biblefamilytree/server/api"
 	"biblefamilytree/server/internal/apperror"
+	"biblefamilytree/server/internal/database"
 )
 
 // PassageQuery reads a range of verses. Its parameters are the translation, the book, the chapter
@@ -16,21 +18,36 @@ import (
 const PassageQuery = `SELECT number, text FROM verses
 WHERE translation_id = ? AND book = ? AND chapter = ? AND number BETWEEN ? AND ? ORDER BY number`
 
+// Passages reads ranges of verses.
+type Passages struct {
+	db               *gorm.DB
+	passageStatement *sql.Stmt
+}
+
+// NewPassages returns a Passages that reads from db.
+func NewPassages(ctx context.Context, db *gorm.DB) (*Passages, error) {
+	passageStatement, err := database.Prepare(ctx, db, PassageQuery)
+	if err != nil {
+		return nil, fmt.Errorf("prepare passage query: %w", err)
+	}
+	return &Passages{db: db, passageStatement: passageStatement}, nil
+}
+
 // GetPassage reads the referenced verses. A verse counts as omitted when its text is empty, or
 // when the chapter ends earlier in this translation than in another (Romans 14:24 in the KJV).
-func GetPassage(ctx context.Context, db *gorm.DB, translationID api.TranslationID, reference Reference) (api.Passage, error) {
+func (p *Passages) GetPassage(ctx context.Context, translationID api.TranslationID, reference Reference) (api.Passage, error) {
 	referencedBook, err := reference.resolveBook()
 	if err != nil {
 		return api.Passage{}, err
 	}
 	reference.Book = referencedBook.code
 
-	texts, rowCount, err := readTexts(ctx, db, translationID, reference)
+	texts, rowCount, err := p.readTexts(ctx, translationID, reference)
 	if err != nil {
 		return api.Passage{}, fmt.Errorf("read verses: %w", err)
 	}
 	if rowCount < len(texts) {
-		if err := checkRangeExists(ctx, db, translationID, reference); err != nil {
+		if err := checkRangeExists(ctx, p.db, translationID, reference); err != nil {
 			return api.Passage{}, err
 		}
 	}
@@ -38,9 +55,8 @@ func GetPassage(ctx context.Context, db *gorm.DB, translationID api.TranslationI
 }
 
 // readTexts returns one text per referenced verse, empty where there is no row.
-func readTexts(ctx context.Context, db *gorm.DB, translationID api.TranslationID, reference Reference) (texts []string, rowCount int, err error) {
-	rows, err := db.ConnPool.QueryContext(ctx, PassageQuery,
-		string(translationID), reference.Book, reference.Chapter, reference.From, reference.To)
+func (p *Passages) readTexts(ctx context.Context, translationID api.TranslationID, reference Reference) (texts []string, rowCount int, err error) {
+	rows, err := p.passageStatement.QueryContext(ctx, string(translationID), reference.Book, reference.Chapter, reference.From, reference.To)
 	if err != nil {
 		return nil, 0, err
 	}
