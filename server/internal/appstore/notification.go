@@ -3,6 +3,7 @@ package appstore
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -65,6 +66,7 @@ func (c *Client) ListRefunds(ctx context.Context) ([]entitlement.Notification, e
 
 	historyURL := c.config.Endpoints.ProductionURL + "/inApps/v1/notifications/history"
 	var notifications []entitlement.Notification
+	var failures []error
 	for pageURL := historyURL; ; {
 		var page struct {
 			NotificationHistory []struct {
@@ -74,17 +76,18 @@ func (c *Client) ListRefunds(ctx context.Context) ([]entitlement.Notification, e
 			PaginationToken string `json:"paginationToken"`
 		}
 		if err := c.sendRequest(ctx, http.MethodPost, pageURL, body, &page); err != nil {
-			return nil, fmt.Errorf("get notification history: %w", err)
+			return notifications, errors.Join(append(failures, fmt.Errorf("get notification history: %w", err))...)
 		}
 		for _, item := range page.NotificationHistory {
 			notification, err := c.ParseNotification(item.SignedPayload)
 			if err != nil {
-				return nil, fmt.Errorf("parse notification history: %w", err)
+				failures = append(failures, fmt.Errorf("parse notification history: %w", err))
+				continue
 			}
 			notifications = append(notifications, notification)
 		}
 		if !page.HasMore {
-			return notifications, nil
+			return notifications, errors.Join(failures...)
 		}
 		pageURL = historyURL + "?paginationToken=" + url.QueryEscape(page.PaginationToken)
 	}

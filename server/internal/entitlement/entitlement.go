@@ -46,6 +46,12 @@ func (e Entitlement) toPurchase() Purchase {
 	return Purchase{Ref: e.PurchaseRef, LookupKey: e.LookupKey, IsTest: e.IsTest}
 }
 
+// isRepurchasedBy reports whether purchase replaces this refunded one. Buying again after a refund
+// can yield a new App Store transaction under the same Ref.
+func (e Entitlement) isRepurchasedBy(purchase Purchase) bool {
+	return e.Status == StatusRefunded && !e.IsVoided && e.LookupKey != purchase.LookupKey
+}
+
 // HasActive reports whether userID has an active entitlement. db may be a transaction.
 func HasActive(ctx context.Context, db *gorm.DB, userID string) (bool, error) {
 	var hasActive bool

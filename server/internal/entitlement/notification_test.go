@@ -111,6 +111,19 @@ func TestPollRefunds_AppliesUndeliveredAppStoreRefund(t *testing.T) {
 	assert.Equal(t, entitlement.StatusRefunded, f.getStatus(f.userID))
 }
 
+func TestPollRefunds_AppliesAppStoreRefundAfterUnverifiableEntry(t *testing.T) {
+	f := newFixture(t)
+	transaction := appstoretest.NewTransaction()
+	f.submitReceipt(apple, f.appStore.Record(transaction))
+	f.appStore.Record(transaction.WithRevocation())
+	f.appStore.AddFailedNotification("not a JWS")
+	f.appStore.AddFailedNotification(f.appStore.SignNotification("REFUND", transaction.WithRevocation()))
+
+	require.ErrorContains(t, f.service.PollRefunds(t.Context()), "notification history")
+
+	assert.Equal(t, entitlement.StatusRefunded, f.getStatus(f.userID))
+}
+
 func TestPollRefunds_AppliesVoidedPurchaseWhileOtherStoreFails(t *testing.T) {
 	f := newFixture(t)
 	token := f.googlePlay.CreatePurchase(nil)

@@ -32,6 +32,7 @@ type Provider interface {
 	// FetchState requests the current state of purchase from the store.
 	FetchState(ctx context.Context, purchase Purchase) (PurchaseState, error)
 	// ListRefunds returns the recent refunds for which a notification may have been lost.
+	// With an error it returns those that it could read.
 	ListRefunds(ctx context.Context) ([]Notification, error)
 }
 

@@ -138,6 +138,30 @@ func TestVerifyReceipt_AcceptsRepurchaseUnderSameOriginalTransaction(t *testing.
 	assert.Equal(t, entitlement.StatusActive, f.getStatus(f.userID))
 }
 
+func TestVerifyReceipt_AcceptsRepurchaseBeforeRefundNotification(t *testing.T) {
+	f := newFixture(t)
+	transaction := appstoretest.NewTransaction()
+	f.submitReceipt(apple, f.appStore.Record(transaction))
+	f.appStore.Record(transaction.WithRevocation())
+
+	f.submitReceipt(apple, f.appStore.Record(transaction.With("transactionId", "2002")))
+
+	assert.Equal(t, entitlement.StatusActive, f.getStatus(f.userID))
+}
+
+func TestVerifyReceipt_KeepsRepurchaseWhenRefundedReceiptIsRepeated(t *testing.T) {
+	f := newFixture(t)
+	transaction := appstoretest.NewTransaction()
+	refundedReceipt := f.appStore.Record(transaction)
+	f.submitReceipt(apple, refundedReceipt)
+	f.refundTransaction(transaction)
+	f.submitReceipt(apple, f.appStore.Record(transaction.With("transactionId", "2002")))
+
+	f.submitReceipt(apple, refundedReceipt)
+
+	assert.Equal(t, entitlement.StatusActive, f.getStatus(f.userID))
+}
+
 func TestVerifyReceipt_KeepsAccessWhenStoreNoLongerKnowsToken(t *testing.T) {
 	f := newFixture(t)
 	token := f.googlePlay.CreatePurchase(nil)

@@ -72,7 +72,7 @@ func (c *Client) ListRefunds(ctx context.Context) ([]entitlement.Notification, e
 			} `json:"tokenPagination"`
 		}
 		if err := c.sendRequest(ctx, http.MethodGet, "/voidedpurchases"+query, &page); err != nil {
-			return nil, fmt.Errorf("list voided purchases: %w", err)
+			return notifications, fmt.Errorf("list voided purchases: %w", err)
 		}
 		for _, voided := range page.VoidedPurchases {
 			notifications = append(notifications, voided.toNotification(entitlement.NotificationVoided))

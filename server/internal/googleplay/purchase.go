@@ -40,7 +40,7 @@ func (c *Client) ParseReceipt(receipt string) (entitlement.Purchase, error) {
 	return entitlement.Purchase{Ref: derivePurchaseRef(receipt), LookupKey: receipt}, nil
 }
 
-// derivePurchaseRef hashes token, because a purchase ref appears in responses, logs and job payloads.
+// derivePurchaseRef hashes token, because a purchase ref appears in logs and job payloads.
 func derivePurchaseRef(token string) string {
 	return fmt.Sprintf("%s:%x", ProviderName, sha256.Sum256([]byte(token)))
 }
