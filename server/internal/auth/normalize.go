@@ -18,24 +18,31 @@ var emailValidator = validator.New()
 
 // NormalizeEmail returns the form in which an address is stored, or fails with invalid_email.
 func NormalizeEmail(input string) (string, error) {
-	email := strings.ToLower(norm.NFKC.String(strings.TrimFunc(input, isInvisible)))
-	if emailValidator.Var(email, emailRules) != nil {
+	email := strings.ToLower(strings.TrimSpace(normalizeText(input)))
+	// Smart punctuation turns the apostrophe of o'neil into U+2019.
+	email = strings.ReplaceAll(email, "\u2019", "'")
+	if strings.ContainsFunc(email, unicode.IsSpace) || emailValidator.Var(email, emailRules) != nil {
 		return "", apperror.New(api.ErrorCodeInvalidEmail, "email is not a valid address of at most 254 characters")
 	}
 	return email, nil
 }
 
-// normalizeCode converts full-width digits and removes the separators of a pasted code.
+// normalizeCode removes the separators of a pasted code.
 func normalizeCode(input string) string {
+	return removeCharacters(normalizeText(input), unicode.White_Space, unicode.Dash)
+}
+
+// normalizeText removes the zero-width format characters that copied text carries, and converts
+// full-width and decomposed characters to their usual form.
+func normalizeText(input string) string {
+	return norm.NFKC.String(removeCharacters(input, unicode.Cf))
+}
+
+func removeCharacters(text string, categories ...*unicode.RangeTable) string {
 	return strings.Map(func(character rune) rune {
-		if isInvisible(character) || unicode.Is(unicode.Dash, character) {
+		if unicode.In(character, categories...) {
 			return -1
 		}
 		return character
-	}, norm.NFKC.String(input))
-}
-
-// isInvisible matches whitespace and the zero-width format characters that copied text carries.
-func isInvisible(character rune) bool {
-	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
+	}, text)
 }

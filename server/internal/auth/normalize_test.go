@@ -18,6 +18,8 @@ func TestNormalizeEmail_CleansTypedInput(t *testing.T) {
 		"\u202aruth@example.test\u202c": "ruth@example.test",
 		"ｒｕｔｈ＠example.test":             "ruth@example.test",
 		"Noe\u0301mie@example.test":     "noémie@example.test",
+		"ruth\u200e@exam\u00adple.test": "ruth@example.test",
+		"o\u2019neil@example.test":      "o'neil@example.test",
 		"o'neil+class@example.test":     "o'neil+class@example.test",
 	}
 	for input, expectedEmail := range expectedEmails {
@@ -32,7 +34,7 @@ func TestNormalizeEmail_RejectsInvalidAddress(t *testing.T) {
 	inputs := []string{
 		"", "ruth", "ruth@", "ruth@example", "ru th@example.test", "ruth@example.test.",
 		"Ruth <ruth@example.test>", "ruth@example.test, boaz@example.test",
-		"ruth@example.test\r\nBcc: boaz@example.test", `"ruth boaz"@example.test`,
+		"ruth@example.test\r\nBcc: boaz@example.test", `"ruth boaz"@example.test`, "ru\u2028th@example.test",
 		strings.Repeat("a", 250) + "@example.test",
 	}
 	for _, input := range inputs {
