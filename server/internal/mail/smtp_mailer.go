@@ -7,6 +7,7 @@ import (
 	"crypto/x509"
 	"errors"
 	"fmt"
+	"net"
 	"strings"
 	"time"
 
@@ -24,6 +25,20 @@ const signInCodeBody = `Your Bible Family Tree sign-in code is %s.
 It works once and expires in %.0f minutes.
 If you did not ask for it, you can ignore this email.
 `
+
+// go-mail sets its first deadline only after the server's greeting, so a silent server would hold
+// a connection and a goroutine for every message. NetDialTimeout is its hook for a custom dialer.
+func init() {
+	gomail.NetDialTimeout = dialWithDeadline
+}
+
+func dialWithDeadline(network, address string, timeout time.Duration) (net.Conn, error) {
+	connection, err := net.DialTimeout(network, address, timeout)
+	if err != nil {
+		return nil, err
+	}
+	return connection, connection.SetDeadline(time.Now().Add(timeout))
+}
 
 // SMTPMailer sends mail over TLS: implicit on port 465, and mandatory STARTTLS on other ports.
 type SMTPMailer struct {
@@ -52,16 +67,18 @@ func (m *SMTPMailer) SendSignInCode(ctx context.Context, email, code string) err
 }
 
 func (m *SMTPMailer) sendMessage(ctx context.Context, message *gomail.Message) error {
+	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
+	defer cancel()
+	deadline, _ := ctx.Deadline()
+
 	// A Dialer mutates itself while it authenticates, so each message has its own.
 	dialer := gomail.NewDialer(m.settings.Host, m.settings.Port, m.settings.Username, m.settings.Password)
 	dialer.TLSConfig = &tls.Config{ServerName: m.settings.Host, RootCAs: m.rootCAs}
 	dialer.StartTLSPolicy = gomail.MandatoryStartTLS
-	dialer.Timeout = deliveryTimeout
+	dialer.Timeout = time.Until(deadline)
 	dialer.RetryFailure = false
 
-	// go-mail takes no context and waits for the server's greeting without a deadline.
-	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
-	defer cancel()
+	// go-mail takes no context, and applies Timeout to each step separately.
 	result := make(chan error, 1)
 	go func() { result <- dialer.DialAndSend(message) }()
 	select {

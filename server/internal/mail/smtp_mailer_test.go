@@ -12,6 +12,7 @@ import (
 	netmail "net/mail"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
@@ -149,4 +150,19 @@ func TestSendSignInCode_StopsWaitingForSilentServer(t *testing.T) {
 	err := NewSMTPMailer(settings, nil).SendSignInCode(ctx, recipient, code)
 
 	assert.ErrorContains(t, err, "context canceled")
+}
+
+func TestSendSignInCode_ClosesConnectionToSilentServer(t *testing.T) {
+	listener, settings := listenOnLoopback(t)
+	ctx, cancel := context.WithTimeout(t.Context(), 2*time.Second)
+	defer cancel()
+
+	require.Error(t, NewSMTPMailer(settings, nil).SendSignInCode(ctx, recipient, code))
+
+	connection, err := listener.Accept()
+	require.NoError(t, err)
+	defer connection.Close()
+	require.NoError(t, connection.SetReadDeadline(time.Now().Add(30*time.Second)))
+	_, err = connection.Read(make([]byte, 1))
+	assert.ErrorIs(t, err, io.EOF)
 }
