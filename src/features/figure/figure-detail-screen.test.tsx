@@ -61,7 +61,7 @@ test('says when a figure has no relationship', async () => {
   await renderFigure('job', await createSignedInServices({ hasPremium: true }));
 
   expect(
-    await screen.findByText('Scripture ties Job to no one else in this tree.'),
+    await screen.findByText('The tree draws no line from Job to anyone else.'),
   ).toBeOnTheScreen();
 });
 
