@@ -1,4 +1,5 @@
 import { getFigureNames } from '../rules/rule';
+import { getPassageText, loadScripture } from '../scripture';
 
 import { dataset, getFigure } from './bundled-dataset';
 
@@ -94,6 +95,7 @@ describe('meanings', () => {
     'josiah',
     'zebulun',
     'goliath',
+    'samuel',
   ])('marks the meaning of %s as uncertain', (figureId) => {
     expect(getFigure(figureId).meaning).toMatch(/uncertain/i);
   });
@@ -111,6 +113,16 @@ describe('meanings', () => {
 
     expect(new Set(origins)).toEqual(new Set([expectedOrigin]));
   });
+});
+
+it('starts no key verse with a lowercase continuation of the previous verse', () => {
+  const scripture = loadScripture();
+
+  const figures = dataset.figures.filter(({ keyVerse }) =>
+    /^[a-z]/.test(getPassageText(scripture, 'web', [keyVerse])),
+  );
+
+  expect(figures.map(({ id }) => id)).toEqual([]);
 });
 
 describe('identities', () => {
