@@ -12,6 +12,7 @@ import {
 } from '../support/account';
 import { captureScreen } from '../support/capture-screen';
 import { getVisibleText, openApp, openTab, tapButton } from '../support/navigation';
+import { createNote } from '../support/study';
 
 test('signed-out account and every sign-in state', async ({ page }) => {
   const email = createEmail();
@@ -89,6 +90,7 @@ test('purchased account and its screens', async ({ page }) => {
   await captureScreen(page, 'account-scholar-end');
 
   await tapButton(page, 'Delete account');
+  await expect(page.getByRole('dialog', { name: 'Delete your account?' })).toBeVisible();
   await captureScreen(page, 'account-deletion');
   await tapButton(page, 'Cancel');
 
@@ -97,4 +99,16 @@ test('purchased account and its screens', async ({ page }) => {
   await openTab(page, 'Account');
   await expect(getVisibleText(page, 'You were signed out')).toBeVisible();
   await captureScreen(page, 'account-session-expired');
+});
+
+test('sign-out with an unsent note', async ({ page }) => {
+  await openAppAsScholar(page);
+  await dropRequests(page, '/notes/*');
+  await createNote(page, 'Boaz is a kinsman-redeemer.');
+  await openTab(page, 'Account');
+
+  await tapButton(page, 'Sign out');
+
+  await expect(page.getByRole('dialog', { name: '1 change is not synced' })).toBeVisible();
+  await captureScreen(page, 'account-sign-out-unsent');
 });

@@ -71,5 +71,6 @@ test('every state of the Paywall', async ({ page }) => {
   await captureScreen(page, 'paywall-translations');
 
   await page.getByTestId('dev-panel-handle').tap();
+  await expect(page.getByRole('dialog', { name: 'Dev store' })).toBeVisible();
   await captureScreen(page, 'dev-panel');
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -19,9 +19,13 @@ import { PurchaseNotice } from './purchase-notice';
 import { usePaywallCompletion } from './use-paywall-completion';
 import { usePurchaseFlow } from './use-purchase-flow';
 
+/** In a shorter window, the benefits take the emblem's space. */
+const MIN_EMBLEM_WINDOW_HEIGHT = 700;
+
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation(['purchase', 'common']);
   const navigation = useNavigation();
+  const { height: windowHeight } = useWindowDimensions();
   const flow = usePurchaseFlow();
   const { isAlreadyOwned, returnToOrigin } = usePaywallCompletion(flow);
   const { feature, figureId } = route.params;
@@ -32,38 +36,40 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
 
   return (
     <Screen hasGradient>
-      <View style={styles.body}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Emblem icon="git-network" />
-          <AppText
-            variant="title"
-            role="heading"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            style={styles.headline}
+      <View style={styles.frame}>
+        <View style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content}>
+            {windowHeight >= MIN_EMBLEM_WINDOW_HEIGHT && <Emblem icon="git-network" />}
+            <AppText
+              variant="title"
+              role="heading"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.headline}
+            >
+              {headline}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {t('tagline')}
+            </AppText>
+            <BenefitList firstFeature={feature} />
+          </ScrollView>
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+            alwaysBounceVertical={false}
           >
-            {headline}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {t('tagline')}
-          </AppText>
-          <BenefitList firstFeature={feature} />
-        </ScrollView>
-        <ScrollView
-          style={styles.footer}
-          contentContainerStyle={styles.footerContent}
-          alwaysBounceVertical={false}
-        >
-          {isAlreadyOwned ? (
-            <>
-              <PurchaseNotice outcome={{ type: 'alreadyOwned' }} />
-              <Button label={t('continue')} onPress={returnToOrigin} />
-            </>
-          ) : (
-            <PaywallActions flow={flow} />
-          )}
-          <LegalLinks />
-        </ScrollView>
+            {isAlreadyOwned ? (
+              <>
+                <PurchaseNotice outcome={{ type: 'alreadyOwned' }} />
+                <Button label={t('continue')} onPress={returnToOrigin} />
+              </>
+            ) : (
+              <PaywallActions flow={flow} />
+            )}
+            <LegalLinks />
+          </ScrollView>
+        </View>
         <IconButton
           icon="close"
           label={t('common:close')}
@@ -76,13 +82,14 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, width: '100%', maxWidth: 480, maxHeight: 880 },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: 20,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.xxl,
     paddingBottom: spacing.md,
   },
   headline: { marginTop: spacing.md, marginBottom: spacing.xs },
