@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { dataset, getFigure, lineageFigureIds } from '../src/dataset/dataset';
 
+import { openAppAsScholar } from './support/account';
 import { SERVER_URL } from './support/environment';
 import { getVisibleText, openApp, openFigure, tapButton } from './support/navigation';
 import { dragFingers } from './support/touch';
@@ -11,7 +12,7 @@ import {
   getTreeNodes,
   jumpToEra,
   measureNode,
-  pinch,
+  pinchFingers,
 } from './support/tree';
 
 const BACKGROUND_POINT = { x: 60, y: 520 };
@@ -75,6 +76,19 @@ test('acceptance 5: Filters opens the Paywall for a free user', async ({ page })
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
 
+test('every name and subtitle fits its node', async ({ page }) => {
+  await openAppAsScholar(page);
+  await expect(getTreeNodes(page)).toHaveCount(152);
+
+  const truncatedTexts = await getTreeNodes(page)
+    .getByText(/\w/)
+    .evaluateAll((texts) =>
+      texts.filter((text) => text.scrollWidth > text.clientWidth).map((text) => text.textContent),
+    );
+
+  expect(truncatedTexts).toEqual([]);
+});
+
 test('a tap on a node opens its detail', async ({ page }) => {
   await openTree(page);
 
@@ -106,7 +120,7 @@ test('a pinch zooms about the fingers', async ({ page }) => {
   await openTree(page);
   const before = await measureNode(page, 'Kenan');
 
-  await pinch(page, before, 100, 300);
+  await pinchFingers(page, before, 100, 300);
 
   const after = await measureNode(page, 'Kenan');
   expect(after.zoom).toBeCloseTo(1.5);
@@ -166,6 +180,20 @@ test('"Show in tree" moves to the figure and highlights it', async ({ page }) =>
   await expect(page.getByTestId('tree-node-highlighted')).toHaveAccessibleName(/^David, /);
   await expect(getTreeNode(page, 'David')).toBeInViewport({ ratio: 1 });
   await expect(getEraChip(page)).toContainText('United Kingdom');
+});
+
+test('with Reduce Motion, the gold line is complete at once', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openTree(page);
+
+  await tapButton(page, 'Line to Jesus');
+
+  const scaleY = await page.getByTestId('tree-path-line').evaluate(async (line) => {
+    const FRAME_COUNT = 5;
+    for (let frame = 0; frame < FRAME_COUNT; frame += 1) await new Promise(requestAnimationFrame);
+    return new DOMMatrix(getComputedStyle(line).transform).d;
+  });
+  expect(scaleY).toBe(1);
 });
 
 test('the Line to Jesus card follows an era jump and opens the verse of its step', async ({

@@ -62,7 +62,7 @@ export async function measureNode(page: Page, name: string): Promise<NodePositio
 }
 
 /** Moves two fingers from `fromDistance` to `toDistance` apart, horizontally about `center`. */
-export async function pinch(
+export async function pinchFingers(
   page: Page,
   center: { x: number; y: number },
   fromDistance: number,

@@ -10,9 +10,9 @@ import { useViewport } from './viewport/use-viewport';
 import { clampOrCenter, MAX_ZOOM, MIN_DETAIL_ZOOM, type Viewport } from './viewport/viewport';
 
 /** Most relatives are on the side of the lineage column, so the center shifts this far toward it. */
-const MAX_CENTER_SHIFT = 44;
+const MAX_CENTER_SHIFT = 65;
 /** The narrowest view of the tree that holds a shifted node and its halo. */
-const MIN_VISIBLE_WIDTH = 230;
+const MIN_VISIBLE_WIDTH = 266;
 
 function frameFigure(figureId: string, zoom: number): Viewport {
   const { x, y } = getNode(figureId);
@@ -27,7 +27,7 @@ function frameFigure(figureId: string, zoom: number): Viewport {
 export function FocusedTree({ figureId }: { figureId: string }): ReactElement {
   const [zoom, setZoom] = useState(MAX_ZOOM);
   const target = useMemo(() => frameFigure(figureId, zoom), [figureId, zoom]);
-  const { viewport, animateTo } = useViewport(target);
+  const { viewport, animateViewport } = useViewport(target);
   const scene = useMemo<TreeScene>(
     () => ({
       graph: FULL_GRAPH,
@@ -38,7 +38,7 @@ export function FocusedTree({ figureId }: { figureId: string }): ReactElement {
     [figureId],
   );
 
-  useEffect(() => animateTo(target, 'transition'), [animateTo, target]);
+  useEffect(() => animateViewport(target, 'transition'), [animateViewport, target]);
 
   const fitZoom = ({ nativeEvent }: LayoutChangeEvent): void =>
     setZoom(clampOrCenter(nativeEvent.layout.width / MIN_VISIBLE_WIDTH, MIN_DETAIL_ZOOM, MAX_ZOOM));

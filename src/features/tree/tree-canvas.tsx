@@ -8,13 +8,14 @@ import { getNodes } from './tree-layout';
 import { useMoveGesture } from './viewport/use-move-gesture';
 import { useTapGesture } from './viewport/use-tap-gesture';
 import type { ViewportController } from './viewport/use-viewport';
-import type { CanvasSize, Viewport } from './viewport/viewport';
+import type { CanvasSize, Position, Viewport } from './viewport/viewport';
 
 interface TreeCanvasProps {
   scene: TreeScene;
   controller: ViewportController;
   initialViewport: Viewport;
   size: CanvasSize;
+  boundingNodes: Position[];
   onOpenFigure: (figureId: string) => void;
 }
 
@@ -24,10 +25,11 @@ export function TreeCanvas({
   controller,
   initialViewport,
   size,
+  boundingNodes,
   onOpenFigure,
 }: TreeCanvasProps): ReactElement {
   const nodes = useMemo(() => getNodes(scene.graph.visibleFigureIds), [scene.graph]);
-  const moveGesture = useMoveGesture(controller, size);
+  const moveGesture = useMoveGesture(controller, size, boundingNodes);
   const { gesture: tapGesture, pressedNode } = useTapGesture({
     controller,
     size,

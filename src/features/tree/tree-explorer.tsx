@@ -21,7 +21,7 @@ import { PathCard } from './highlight/path-card';
 import { LINEAGE_PATH } from './highlight/tree-path';
 import { useStepIndex } from './highlight/use-step-index';
 import { TreeCanvas } from './tree-canvas';
-import { getNode, getNodes, LINEAGE_X, treeLayout } from './tree-layout';
+import { getNode, getNodes, getNodesInRowSpan, LINEAGE_X, treeLayout } from './tree-layout';
 import {
   frameEra,
   frameNodes,
@@ -52,14 +52,17 @@ export function TreeExplorer({
   onHighlight,
   onResetFilters,
 }: TreeExplorerProps): ReactElement {
-  const { controller, initialViewport, restingViewport, moveTo } = useSavedViewport(
+  const graph = (highlight ? null : filteredGraph) ?? FULL_GRAPH;
+  // The span includes hidden eras between two visible ones, so the user can pan across them.
+  const boundingNodes = useMemo(() => getNodesInRowSpan(graph.visibleFigureIds), [graph]);
+  const { controller, initialViewport, restingViewport, moveViewport } = useSavedViewport(
     viewportPreference,
     size,
+    boundingNodes,
   );
   const openFigure = useOpenFigureOnce();
   const isFigureLocked = useIsFigureLocked();
 
-  const graph = (highlight ? null : filteredGraph) ?? FULL_GRAPH;
   const path = highlight?.kind === 'path' ? highlight.path : null;
   const [stepIndex, setStepIndex] = useStepIndex(path, restingViewport, size);
   const selectedFigureId =
@@ -71,26 +74,26 @@ export function TreeExplorer({
 
   const frameSubject = useEffectEvent(() => {
     const nodes = getSubjectNodes(highlight, filteredGraph);
-    if (nodes.length > 0) moveTo(frameNodes(nodes, size));
+    if (nodes.length > 0) moveViewport(frameNodes(nodes, size));
   });
   useEffect(() => frameSubject(), [highlight, filteredGraph]);
 
-  const stepTo = (figureIds: string[], index: number): void => {
+  const goToStep = (figureIds: string[], index: number): void => {
     setStepIndex(index);
     const zoom = isOverviewZoom(restingViewport.zoom)
       ? getReadableZoom(size)
       : restingViewport.zoom;
-    moveTo(framePosition(getNode(getItemAt(figureIds, index)), zoom));
+    moveViewport(framePosition(getNode(getItemAt(figureIds, index)), zoom));
   };
 
-  const zoomBy = (factor: number): void => {
+  const multiplyZoom = (factor: number): void => {
     const current = controller.viewport.get();
-    moveTo({ ...current, zoom: current.zoom * factor });
+    moveViewport({ ...current, zoom: current.zoom * factor });
   };
 
   const toggleOverview = (): void => {
     const current = controller.viewport.get();
-    moveTo(
+    moveViewport(
       isOverviewZoom(current.zoom)
         ? { ...current, x: LINEAGE_X, zoom: getReadableZoom(size) }
         : { ...current, x: treeLayout.width / 2, zoom: getOverviewZoom(size) },
@@ -106,6 +109,7 @@ export function TreeExplorer({
         controller={controller}
         initialViewport={initialViewport}
         size={size}
+        boundingNodes={boundingNodes}
         onOpenFigure={openFigure}
       />
       <EdgeFades />
@@ -113,10 +117,13 @@ export function TreeExplorer({
         <EraPicker
           currentEraId={getEraIdInView(restingViewport, size)}
           visibleFigureIds={graph.visibleFigureIds}
-          onSelect={(eraId) => moveTo(frameEra(eraId, size))}
+          onSelect={(eraId) => moveViewport(frameEra(eraId, size))}
         />
-
-        <ZoomPill zoom={restingViewport.zoom} onZoomBy={zoomBy} onToggleOverview={toggleOverview} />
+        <ZoomPill
+          zoom={restingViewport.zoom}
+          onZoomBy={multiplyZoom}
+          onToggleOverview={toggleOverview}
+        />
       </View>
       <View style={styles.bottomControls}>
         <StatusChip
@@ -130,7 +137,7 @@ export function TreeExplorer({
             highlight={highlight}
             stepIndex={stepIndex}
             footer={path === LINEAGE_PATH && <CompareGenealogiesButton />}
-            onStep={(index) => stepTo(highlight.path.figureIds, index)}
+            onStep={(index) => goToStep(highlight.path.figureIds, index)}
             onClose={clearHighlight}
           />
         ) : (

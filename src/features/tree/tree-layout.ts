@@ -17,6 +17,13 @@ export function getNodes(figureIds: ReadonlySet<string>): LayoutNode[] {
   return treeLayout.nodes.filter(({ id }) => figureIds.has(id));
 }
 
+/** Returns the nodes of every row from the first to the last that has one of `figureIds`. */
+export function getNodesInRowSpan(figureIds: ReadonlySet<string>): LayoutNode[] {
+  const nodes = getNodes(figureIds);
+  const [top, bottom] = [getItemAt(nodes, 0).y, getItemAt(nodes, -1).y];
+  return treeLayout.nodes.filter(({ y }) => y >= top && y <= bottom);
+}
+
 /** Returns the route from the border of the relationship's `fromId` to that of its `toId`. */
 export function getEdgePoints(relationshipId: string): Point[] {
   const edge = treeLayout.edges.find((candidate) => candidate.relationshipId === relationshipId);

@@ -12,7 +12,7 @@ import {
 } from '@/features/filters/filter-graph';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
 import { useViewportPreference } from '@/features/sync/use-preferences';
-import { colors, layout, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { SearchButton } from './controls/search-button';
 import { useHighlight } from './highlight/use-highlight';
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: layout.screenPadding,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     borderBottomWidth: 1,

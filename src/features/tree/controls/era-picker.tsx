@@ -2,18 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
-import { Touchable } from '@/components/touchable';
 import { dataset, getEra, getFigure } from '@/dataset/dataset';
 import { playSelectionHaptic } from '@/services/haptics';
-import { colors, layout, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { getNodes } from '../tree-layout';
 
-import { floatingStyles } from './floating-styles';
+import { FloatingChip } from './floating-chip';
 
 interface EraPickerProps {
   currentEraId: string;
@@ -36,19 +34,13 @@ export function EraPicker({ onSelect, ...listProps }: EraPickerProps): ReactElem
 
   return (
     <>
-      <Touchable
+      <FloatingChip
+        label={name}
         aria-label={t('era.chipLabel', { name })}
-        style={styles.touchTarget}
+        icon="hourglass-outline"
+        trailingIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
-      >
-        <View style={[floatingStyles.control, styles.chip]}>
-          <Icon name="hourglass-outline" size={14} color="accent" />
-          <AppText variant="captionStrong" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
-          <Icon name="chevron-down" size={14} color="textMuted" />
-        </View>
-      </Touchable>
+      />
       {isSheetOpen && (
         <Sheet title={t('era.title')} onClose={() => setIsSheetOpen(false)}>
           <EraList {...listProps} onSelect={selectAndClose} />
@@ -87,15 +79,6 @@ function EraList({ currentEraId, visibleFigureIds, onSelect }: EraPickerProps): 
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: layout.minTouchSize, flexShrink: 1, justifyContent: 'center' },
-  chip: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-  },
-  name: { flexShrink: 1 },
   list: { gap: spacing.xs },
   row: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   currentRow: { boxShadow: `inset 0 0 0 1px ${colors.accent}` },

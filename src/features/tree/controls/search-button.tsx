@@ -7,6 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { inputStyles } from '@/components/input-styles';
 import { Touchable } from '@/components/touchable';
+import { spacing } from '@/theme';
 
 /** Looks like a search field and opens the Search screen. */
 export function SearchButton(): ReactElement {
@@ -27,6 +28,12 @@ export function SearchButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: 48 },
-  label: { flex: 1 },
+  button: {
+    flex: 1,
+    minHeight: 48,
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  label: { flex: 1, fontSize: 15 },
 });

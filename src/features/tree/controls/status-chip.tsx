@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/chip';
 import { getFigure } from '@/dataset/dataset';
 import type { FilteredGraph } from '@/features/filters/filter-graph';
 
 import type { Highlight } from '../highlight/highlight';
+
+import { FloatingChip } from './floating-chip';
 
 interface StatusChipProps {
   /** Null without active filters. */
@@ -26,9 +27,9 @@ export function StatusChip({
 
   if (filteredGraph && highlight) {
     return (
-      <Chip
+      <FloatingChip
         label={t('filters:paused')}
-        variant="neutral"
+        isActive
         icon="options-outline"
         onPress={onClearHighlight}
       />
@@ -37,10 +38,10 @@ export function StatusChip({
   if (filteredGraph) {
     const figures = t('common:figureCount', { count: filteredGraph.matchingFigureIds.size });
     return (
-      <Chip
+      <FloatingChip
         label={figures}
         aria-label={t('filters:resetLabel', { figures })}
-        variant="neutral"
+        isActive
         icon="options-outline"
         trailingIcon="close"
         onPress={onResetFilters}
@@ -50,10 +51,10 @@ export function StatusChip({
   if (highlight?.kind === 'figure') {
     const { name } = getFigure(highlight.figureId);
     return (
-      <Chip
+      <FloatingChip
         label={name}
         aria-label={t('node.clearHighlight', { name })}
-        variant="neutral"
+        isActive
         icon="locate-outline"
         trailingIcon="close"
         onPress={onClearHighlight}

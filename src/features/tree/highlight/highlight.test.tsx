@@ -6,8 +6,6 @@ import { getNodeLabels, pressControl, renderTree } from '../../../../test/tree-a
 
 jest.useFakeTimers();
 
-const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
-
 describe('Line to Jesus', () => {
   it('numbers 64 figures and dims the other 88', async () => {
     await renderTree();
@@ -45,14 +43,16 @@ describe('Line to Jesus', () => {
     expect(screen.getByText('1 of 64')).toBeOnTheScreen();
   });
 
-  itOnAndroid('closes on the back button', async () => {
-    await renderTree();
-    await pressControl('Line to Jesus');
+  if (Platform.OS === 'android') {
+    it('closes on the back button', async () => {
+      await renderTree();
+      await pressControl('Line to Jesus');
 
-    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-    expect(getNodeLabels('tree-node')).toHaveLength(152);
-  });
+      expect(getNodeLabels('tree-node')).toHaveLength(152);
+    });
+  }
 
   it('opens the Paywall instead of the comparison for a free user', async () => {
     await renderTree();

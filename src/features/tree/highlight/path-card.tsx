@@ -35,7 +35,7 @@ export function PathCard({
   const position = t('path.position', { stepNumber, stepCount });
   useAnnouncement(`${position}. ${step.title}`);
 
-  const stepBy = (offset: number): void => {
+  const changeStep = (offset: number): void => {
     playSelectionHaptic();
     onStep(stepIndex + offset);
   };
@@ -61,33 +61,33 @@ export function PathCard({
       </View>
       <ScrollView alwaysBounceVertical={false}>
         <View style={styles.body}>
-          <IconButton
-            icon="chevron-up"
-            variant="neutral"
-            label={t('path.previous')}
-            disabled={stepIndex === 0}
-            style={styles.stepButton}
-            onPress={() => stepBy(-1)}
-          />
-          <View style={styles.step}>
-            <AppText variant="name" align="center">
-              {step.title}
+          <AppText variant="name" align="center">
+            {step.title}
+          </AppText>
+          {step.isLegal && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('path.legalNote')}
             </AppText>
-            {step.isLegal && (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t('path.legalNote')}
-              </AppText>
-            )}
-            <VerseChip verseRef={step.verseRef} />
+          )}
+          <View style={styles.stepControls}>
+            <IconButton
+              icon="chevron-up"
+              variant="neutral"
+              label={t('path.previous')}
+              disabled={stepIndex === 0}
+              onPress={() => changeStep(-1)}
+            />
+            <View style={styles.verse}>
+              <VerseChip verseRef={step.verseRef} />
+            </View>
+            <IconButton
+              icon="chevron-down"
+              variant="primary"
+              label={t('path.next')}
+              disabled={stepNumber === stepCount}
+              onPress={() => changeStep(1)}
+            />
           </View>
-          <IconButton
-            icon="chevron-down"
-            variant="primary"
-            label={t('path.next')}
-            disabled={stepNumber === stepCount}
-            style={styles.stepButton}
-            onPress={() => stepBy(1)}
-          />
         </View>
         {footer}
       </ScrollView>
@@ -120,15 +120,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   progress: { height: 3, borderRadius: radii.full, backgroundColor: colors.accent },
-  // The buttons align to the bottom, so they stay under the thumb when a title wraps.
-  body: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  stepButton: { marginBottom: spacing.md },
-  step: { flex: 1, alignItems: 'center' },
+  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  stepControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  verse: { flex: 1, alignItems: 'center' },
 });

@@ -10,7 +10,7 @@ import { getItemAt } from '../get-item-at';
 import { getEdgePoints, treeLayout } from '../tree-layout';
 
 import { getCenteredStyle, getNodeEmphasis, type TreeScene } from './node-appearance';
-import { getOversampledStyle, oversample } from './oversampling';
+import { getOversampledStyle, oversampleLength } from './oversampling';
 
 const WIDTH = 112;
 const HEIGHT = 16;
@@ -71,14 +71,14 @@ export function CaptionLayer({ scene }: { scene: TreeScene }): ReactElement {
 const styles = StyleSheet.create({
   content: getOversampledStyle(WIDTH, HEIGHT),
   pill: {
-    paddingHorizontal: oversample(7),
-    borderRadius: oversample(HEIGHT / 2),
+    paddingHorizontal: oversampleLength(7),
+    borderRadius: oversampleLength(HEIGHT / 2),
     backgroundColor: colors.surface,
   },
   text: {
     color: colors.textSecondary,
     fontFamily: fonts.sansMedium,
-    fontSize: oversample(10),
-    lineHeight: oversample(HEIGHT),
+    fontSize: oversampleLength(10),
+    lineHeight: oversampleLength(HEIGHT),
   },
 });

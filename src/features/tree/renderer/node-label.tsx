@@ -8,7 +8,9 @@ import { colors, fonts } from '@/theme';
 
 import { treeLayout } from '../tree-layout';
 
-import { getOversampledStyle, oversample } from './oversampling';
+import { getOversampledStyle, oversampleLength } from './oversampling';
+
+const MAX_FULL_SIZE_NAME_LENGTH = 10;
 
 interface NodeLabelProps {
   figure: Figure;
@@ -21,18 +23,19 @@ export const NodeLabel = memo(function NodeLabel({
   isLocked,
 }: NodeLabelProps): ReactElement {
   const isNamesake = hasNamesake(figure);
+  const isSmall = isLocked || figure.name.length > MAX_FULL_SIZE_NAME_LENGTH;
   return (
     <View style={styles.label}>
       {isLocked && (
         <View style={styles.icons}>
-          <Icon name="person" size={oversample(13)} color="edge" />
-          <Icon name="lock-closed" size={oversample(10)} color="accent" />
+          <Icon name="person" size={oversampleLength(13)} color="edge" />
+          <Icon name="lock-closed" size={oversampleLength(10)} color="accent" />
         </View>
       )}
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.name, isLocked && styles.lockedName]}
+        style={[styles.name, isSmall && styles.smallName, isLocked && styles.lockedText]}
       >
         {figure.name}
       </Text>
@@ -52,21 +55,21 @@ export const NodeLabel = memo(function NodeLabel({
 const styles = StyleSheet.create({
   label: {
     ...getOversampledStyle(treeLayout.nodeWidth, treeLayout.nodeHeight),
-    paddingHorizontal: oversample(3),
+    paddingHorizontal: oversampleLength(3),
   },
-  icons: { flexDirection: 'row', alignItems: 'center', gap: oversample(4) },
+  icons: { flexDirection: 'row', alignItems: 'center', gap: oversampleLength(4) },
   name: {
     color: colors.textPrimary,
     fontFamily: fonts.serifBold,
-    fontSize: oversample(17),
-    lineHeight: oversample(22),
+    fontSize: oversampleLength(17),
+    lineHeight: oversampleLength(22),
   },
-  lockedName: { color: colors.textMuted, fontSize: oversample(15), lineHeight: oversample(20) },
+  smallName: { fontSize: oversampleLength(15), lineHeight: oversampleLength(20) },
   subtitle: {
     color: colors.textSecondary,
     fontFamily: fonts.sans,
-    fontSize: oversample(10.5),
-    lineHeight: oversample(14),
+    fontSize: oversampleLength(10.5),
+    lineHeight: oversampleLength(14),
     textAlign: 'center',
   },
   lockedText: { color: colors.textMuted },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -30,7 +30,11 @@ interface OverviewLayerProps {
 }
 
 /** The zoomed-out tree: a dot for each figure, and the prominent names at a constant size. */
-export function OverviewLayer({ nodes, scene, inverseZoom }: OverviewLayerProps): ReactElement {
+export const OverviewLayer = memo(function OverviewLayer({
+  nodes,
+  scene,
+  inverseZoom,
+}: OverviewLayerProps): ReactElement {
   const labelScaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: inverseZoom.get() }] }));
   const dots = nodes.map((node) => {
     const figure = getFigure(node.id);
@@ -72,7 +76,7 @@ export function OverviewLayer({ nodes, scene, inverseZoom }: OverviewLayerProps)
         ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: { borderRadius: DOT_DIAMETER / 2 },

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colors, fonts } from '@/theme';
 
-import { getOversampledStyle, oversample } from './oversampling';
+import { getOversampledStyle, oversampleLength } from './oversampling';
 
 const DIAMETER = 22;
 
@@ -23,8 +23,12 @@ const styles = StyleSheet.create({
     ...getOversampledStyle(DIAMETER, DIAMETER),
     marginLeft: -8,
     marginTop: -8,
-    borderRadius: oversample(DIAMETER / 2),
+    borderRadius: oversampleLength(DIAMETER / 2),
     backgroundColor: colors.accent,
   },
-  number: { color: colors.onAccent, fontFamily: fonts.sansSemiBold, fontSize: oversample(11) },
+  number: {
+    color: colors.onAccent,
+    fontFamily: fonts.sansSemiBold,
+    fontSize: oversampleLength(11),
+  },
 });

@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useLockableLabel } from '@/components/lock-badge';
 import { getFigure } from '@/dataset/dataset';
 import type { LayoutNode } from '@/dataset/layout-types';
+import type { Figure } from '@/dataset/types';
+import { i18n } from '@/i18n';
 
 import { DIMMED_OPACITY, getNodeStyle, getNodeVariant, type NodeEmphasis } from './node-appearance';
 import { NodeFrame } from './node-frame';
@@ -24,6 +24,11 @@ interface TreeNodeProps {
 // iOS calls `onAccessibilityTap` instead of this action.
 const ACTIVATE_ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
+function formatNodeLabel({ name, disambiguator }: Figure, isLocked: boolean): string {
+  const label = i18n.t('figureName', { name, disambiguator });
+  return isLocked ? i18n.t('lockedLabel', { label }) : label;
+}
+
 export const TreeNode = memo(function TreeNode({
   node,
   emphasis,
@@ -31,10 +36,8 @@ export const TreeNode = memo(function TreeNode({
   stepNumber,
   onOpenFigure,
 }: TreeNodeProps): ReactElement {
-  const { t } = useTranslation(['tree', 'common']);
   const figure = getFigure(node.id);
-  const { name, disambiguator } = figure;
-  const label = useLockableLabel(t('common:figureName', { name, disambiguator }), isLocked);
+  const label = useMemo(() => formatNodeLabel(figure, isLocked), [figure, isLocked]);
   const openFigure = (): void => onOpenFigure?.(node.id);
 
   return (
@@ -42,7 +45,7 @@ export const TreeNode = memo(function TreeNode({
       accessible
       focusable={false}
       role="button"
-      aria-label={stepNumber === undefined ? label : t('node.stepLabel', { stepNumber, label })}
+      aria-label={stepNumber === undefined ? label : `${stepNumber}. ${label}`}
       accessibilityActions={ACTIVATE_ACTIONS}
       onAccessibilityAction={openFigure}
       onAccessibilityTap={openFigure}

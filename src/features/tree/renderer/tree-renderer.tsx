@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -45,6 +45,8 @@ export const TreeRenderer = memo(function TreeRenderer({
   onOpenFigure,
 }: TreeRendererProps): ReactElement {
   const { nodes, segments } = useMountedElements(scene.graph, initialViewport);
+  // The overview is rarely the visible layer, so its update does not delay the detail layer's.
+  const overviewScene = useDeferredValue(scene);
 
   // A derived value notifies only when it changes, so a pan updates none of these styles.
   const isOverview = useDerivedValue(() => isOverviewZoom(viewport.get().zoom));
@@ -79,7 +81,7 @@ export const TreeRenderer = memo(function TreeRenderer({
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.overview, overviewStyle]}
         >
-          <OverviewLayer nodes={nodes} scene={scene} inverseZoom={inverseZoom} />
+          <OverviewLayer nodes={nodes} scene={overviewScene} inverseZoom={inverseZoom} />
         </Animated.View>
       </Animated.View>
       <EraLabels viewport={viewport} />

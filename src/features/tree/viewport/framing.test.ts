@@ -3,7 +3,7 @@ import { PixelRatio } from 'react-native';
 import { dataset, getFigure, lineageFigureIds } from '@/dataset/dataset';
 
 import { PHONE_CANVAS } from '../test-support';
-import { getNode } from '../tree-layout';
+import { getNode, treeLayout } from '../tree-layout';
 
 import {
   frameEra,
@@ -31,14 +31,20 @@ describe.each([{ width: 320, height: 441 }, PHONE_CANVAS, { width: 820, height: 
     it('names each era after a jump to it', () => {
       const eraIds = dataset.eras.map(({ id }) => id);
 
-      const viewports = eraIds.map((id) => getRestingViewport(frameEra(id, size), size));
+      const viewports = eraIds.map((id) =>
+        getRestingViewport(frameEra(id, size), size, treeLayout.nodes),
+      );
 
       expect(viewports.map((viewport) => getEraIdInView(viewport, size))).toEqual(eraIds);
     });
 
     it('names the era of each lineage figure that it frames', () => {
       const viewports = lineageFigureIds.map((id) =>
-        getRestingViewport(framePosition(getNode(id), getReadableZoom(size)), size),
+        getRestingViewport(
+          framePosition(getNode(id), getReadableZoom(size)),
+          size,
+          treeLayout.nodes,
+        ),
       );
 
       expect(viewports.map((viewport) => getEraIdInView(viewport, size))).toEqual(

@@ -8,6 +8,7 @@ import {
   clampOrCenter,
   clampViewport,
   getOffsetToReveal,
+  isOverviewZoom,
   MAX_ZOOM,
   MIN_ZOOM,
   TOP_INSET,
@@ -56,12 +57,10 @@ export function getDefaultViewport(size: CanvasSize): Viewport {
 }
 
 /** Returns the era where `framePosition` centers, or higher up on a canvas taller than an era. */
-export function getEraIdInView(viewport: Viewport, size: CanvasSize): string {
-  const distanceFromTop = Math.min(
-    size.height / 2 - FOCUS_OFFSET,
-    TOP_INSET + MIN_ERA_HEIGHT * viewport.zoom - 1,
-  );
-  return getEraIdAt(viewport.y - (size.height / 2 - distanceFromTop) / viewport.zoom);
+export function getEraIdInView({ y, zoom }: Viewport, size: CanvasSize): string {
+  const focusY = y - FOCUS_OFFSET / zoom;
+  const topY = y - (size.height / 2 - TOP_INSET) / zoom;
+  return getEraIdAt(isOverviewZoom(zoom) ? focusY : Math.min(focusY, topY + MIN_ERA_HEIGHT - 1));
 }
 
 function getExtent(values: number[]): { center: number; length: number } {

@@ -6,7 +6,7 @@ import { FLING_DURATION_MS, type ViewportController } from './use-viewport';
 import {
   clampViewport,
   getRestingViewport,
-  zoomAbout,
+  zoomViewportAbout,
   type CanvasSize,
   type Position,
 } from './viewport';
@@ -26,14 +26,18 @@ function getCenter(touches: Position[]): Position {
   };
 }
 
-/** Pans with inertia, and pinches about the fingers. */
-export function useMoveGesture(controller: ViewportController, size: CanvasSize): ComposedGesture {
+/** Pans with inertia, and pinches about the fingers. It ends with one of `boundingNodes` in view. */
+export function useMoveGesture(
+  controller: ViewportController,
+  size: CanvasSize,
+  boundingNodes: Position[],
+): ComposedGesture {
   const activeGestureCount = useSharedValue(0);
   const hasPinched = useSharedValue(false);
   const touchCenter = useSharedValue<Position | null>(null);
 
   return useMemo(() => {
-    const { viewport, motion, animateTo, restAt } = controller;
+    const { viewport, motion, animateViewport, commitViewport } = controller;
 
     const stopAnimation = (): void => {
       'worklet';
@@ -59,9 +63,10 @@ export function useMoveGesture(controller: ViewportController, size: CanvasSize)
       const target = getRestingViewport(
         { x: x - velocity.x * factor, y: y - velocity.y * factor, zoom },
         size,
+        boundingNodes,
       );
-      if (target.x === x && target.y === y) restAt(target);
-      else animateTo(target, isFling ? 'fling' : 'transition');
+      if (target.x === x && target.y === y) commitViewport(target);
+      else animateViewport(target, isFling ? 'fling' : 'transition');
     };
 
     const endGesture = (velocity: Position): void => {
@@ -98,12 +103,12 @@ export function useMoveGesture(controller: ViewportController, size: CanvasSize)
       .onChange(({ focalX, focalY, scaleChange }) => {
         // A trackpad pinch has no touches.
         const center = touchCenter.get() ?? { x: focalX, y: focalY };
-        const zoomed = zoomAbout(center, scaleChange, viewport.get(), size);
+        const zoomed = zoomViewportAbout(center, scaleChange, viewport.get(), size);
         viewport.set(clampViewport(zoomed, size));
       })
       .onEnd(() => endGesture({ x: 0, y: 0 }))
       .onFinalize(() => touchCenter.set(null));
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [controller, size, activeGestureCount, hasPinched, touchCenter]);
+  }, [controller, size, boundingNodes, activeGestureCount, hasPinched, touchCenter]);
 }

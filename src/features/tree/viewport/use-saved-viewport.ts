@@ -4,7 +4,7 @@ import type { ViewportPreference } from '@/features/sync/use-preferences';
 
 import { getDefaultViewport } from './framing';
 import { useViewport, type ViewportController } from './use-viewport';
-import { getRestingViewport, type CanvasSize, type Viewport } from './viewport';
+import { getRestingViewport, type CanvasSize, type Position, type Viewport } from './viewport';
 
 export interface SavedViewport {
   controller: ViewportController;
@@ -12,16 +12,17 @@ export interface SavedViewport {
   /** The viewport after the last movement. It does not change during one. */
   restingViewport: Viewport;
   /** Animates to the viewport nearest to `target` that is within the bounds. */
-  moveTo: (target: Viewport) => void;
+  moveViewport: (target: Viewport) => void;
 }
 
 /** A viewport that starts at the loaded `preference` and saves to it after each movement. */
 export function useSavedViewport(
   { getViewport, saveViewport }: ViewportPreference,
   size: CanvasSize,
+  boundingNodes: Position[],
 ): SavedViewport {
   const [initialViewport] = useState(() =>
-    getRestingViewport(getViewport() ?? getDefaultViewport(size), size),
+    getRestingViewport(getViewport() ?? getDefaultViewport(size), size, boundingNodes),
   );
   const [restingViewport, setRestingViewport] = useState(initialViewport);
 
@@ -33,8 +34,8 @@ export function useSavedViewport(
     [saveViewport],
   );
   const controller = useViewport(initialViewport, handleRest);
-  const moveTo = (target: Viewport): void =>
-    controller.animateTo(getRestingViewport(target, size), 'transition');
+  const moveViewport = (target: Viewport): void =>
+    controller.animateViewport(getRestingViewport(target, size, boundingNodes), 'transition');
 
-  return { controller, initialViewport, restingViewport, moveTo };
+  return { controller, initialViewport, restingViewport, moveViewport };
 }

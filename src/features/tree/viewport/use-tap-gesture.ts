@@ -47,7 +47,7 @@ export function useTapGesture({
   const pressedNode = useSharedValue<LayoutNode | null>(null);
 
   const gesture = useMemo(() => {
-    const { viewport, motion, animateTo } = controller;
+    const { viewport, motion, animateViewport } = controller;
     const readableZoom = getReadableZoom(size);
 
     const findTouchedNode = (touch: Position): LayoutNode | null => {
@@ -55,9 +55,9 @@ export function useTapGesture({
       return findNodeAt(toTreePosition(touch, viewport.get(), size), nodes, viewport.get().zoom);
     };
 
-    const zoomTo = ({ x, y }: Position, zoom: number): void => {
+    const zoomToPosition = ({ x, y }: Position, zoom: number): void => {
       'worklet';
-      animateTo(getRestingViewport({ x, y, zoom }, size), 'transition');
+      animateViewport(getRestingViewport({ x, y, zoom }, size, nodes), 'transition');
     };
 
     const tap = Gesture.Tap()
@@ -68,7 +68,7 @@ export function useTapGesture({
       .onStart(() => {
         const node = pressedNode.get();
         if (node === null || motion.get() !== 'idle') return;
-        if (isOverviewZoom(viewport.get().zoom)) zoomTo(node, readableZoom);
+        if (isOverviewZoom(viewport.get().zoom)) zoomToPosition(node, readableZoom);
         else scheduleOnRN(onOpenFigure, node.id);
       })
       .onFinalize(() => pressedNode.set(null));
@@ -80,8 +80,8 @@ export function useTapGesture({
       .onStart((touch) => {
         if (motion.get() !== 'idle' || findTouchedNode(touch) !== null) return;
         const { zoom } = viewport.get();
-        const isZoomedIn = zoom >= readableZoom && zoom < MAX_ZOOM;
-        zoomTo(toTreePosition(touch, viewport.get(), size), isZoomedIn ? MAX_ZOOM : readableZoom);
+        const targetZoom = zoom >= readableZoom && zoom < MAX_ZOOM ? MAX_ZOOM : readableZoom;
+        zoomToPosition(toTreePosition(touch, viewport.get(), size), targetZoom);
       });
 
     return Gesture.Simultaneous(tap, doubleTap);

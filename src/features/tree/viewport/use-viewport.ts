@@ -30,9 +30,9 @@ const ANIMATIONS: Record<'fling' | 'transition', WithTimingConfig> = {
 export interface ViewportController {
   viewport: SharedValue<Viewport>;
   motion: SharedValue<Motion>;
-  animateTo: (target: Viewport, animation: keyof typeof ANIMATIONS) => void;
+  animateViewport: (target: Viewport, animation: keyof typeof ANIMATIONS) => void;
   /** Sets `target` without an animation and reports it to `onRest`. */
-  restAt: (target: Viewport) => void;
+  commitViewport: (target: Viewport) => void;
 }
 
 /**
@@ -53,7 +53,7 @@ export function useViewport(
       if (onRest) scheduleOnRN(onRest, target);
     };
 
-    const animateTo: ViewportController['animateTo'] = (target, animation) => {
+    const animateViewport: ViewportController['animateViewport'] = (target, animation) => {
       'worklet';
       // Otherwise a field whose target is unchanged resumes the previous animation's timeline.
       cancelAnimation(viewport);
@@ -65,12 +65,12 @@ export function useViewport(
       );
     };
 
-    const restAt = (target: Viewport): void => {
+    const commitViewport = (target: Viewport): void => {
       'worklet';
       viewport.set(target);
       reportRest(target);
     };
 
-    return { viewport, motion, animateTo, restAt };
+    return { viewport, motion, animateViewport, commitViewport };
   }, [viewport, motion, onRest]);
 }

@@ -10,7 +10,7 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
   toTreePosition,
-  zoomAbout,
+  zoomViewportAbout,
 } from './viewport';
 
 const coordinate = fc.integer({ min: -50_000, max: 50_000 });
@@ -28,7 +28,7 @@ describe('getRestingViewport', () => {
   it('displays a whole node for any viewport and canvas', () => {
     fc.assert(
       fc.property(anyViewport, anyCanvas, (viewport, size) => {
-        const resting = getRestingViewport(viewport, size);
+        const resting = getRestingViewport(viewport, size, treeLayout.nodes);
 
         const offsets = treeLayout.nodes.map((node) => getOffsetToReveal(node, resting, size));
         expect(Math.min(...offsets.map(({ x, y }) => Math.hypot(x, y)))).toBeCloseTo(0);
@@ -40,24 +40,30 @@ describe('getRestingViewport', () => {
     [0.001, MIN_ZOOM],
     [100, MAX_ZOOM],
   ])('limits zoom %d to %d', (zoom, expectedZoom) => {
-    expect(getRestingViewport({ x: 700, y: 4000, zoom }, PHONE_CANVAS).zoom).toBe(expectedZoom);
+    expect(getRestingViewport({ x: 700, y: 4000, zoom }, PHONE_CANVAS, treeLayout.nodes).zoom).toBe(
+      expectedZoom,
+    );
   });
 
   it('does not move a viewport that displays a node', () => {
     const { x, y } = getNode('david');
 
-    expect(getRestingViewport({ x, y, zoom: 1 }, PHONE_CANVAS)).toEqual({ x, y, zoom: 1 });
+    expect(getRestingViewport({ x, y, zoom: 1 }, PHONE_CANVAS, treeLayout.nodes)).toEqual({
+      x,
+      y,
+      zoom: 1,
+    });
   });
 });
 
-describe('zoomAbout', () => {
+describe('zoomViewportAbout', () => {
   it.each([0.5, 1.2, 10])('keeps the tree stationary under the fingers for factor %d', (factor) => {
     const viewport = { x: 700, y: 4000, zoom: 1 };
     const fingers = { x: 40, y: 600 };
 
     const after = toTreePosition(
       fingers,
-      zoomAbout(fingers, factor, viewport, PHONE_CANVAS),
+      zoomViewportAbout(fingers, factor, viewport, PHONE_CANVAS),
       PHONE_CANVAS,
     );
 

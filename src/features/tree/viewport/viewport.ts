@@ -1,6 +1,7 @@
 // The gesture callbacks run these functions on the UI thread. A worklet captures the values that
 // it uses when it is defined, so each function follows the ones that it calls.
 import type { LayoutNode } from '@/dataset/layout-types';
+import { layout } from '@/theme';
 
 import { treeLayout } from '../tree-layout';
 
@@ -27,9 +28,9 @@ export const TOP_INSET = 56;
 export const BOTTOM_INSET = 184;
 
 const SIDE_MARGIN = 16;
-const MIN_TOUCH_SIZE = 44;
+const MIN_TOUCH_SIZE = layout.minTouchSize;
 
-const { width: treeWidth, height: treeHeight, nodeWidth, nodeHeight, nodes: allNodes } = treeLayout;
+const { width: treeWidth, height: treeHeight, nodeWidth, nodeHeight } = treeLayout;
 
 /** Returns the midpoint of the range when `min` exceeds `max`. */
 export function clampOrCenter(value: number, min: number, max: number): number {
@@ -61,18 +62,22 @@ export function getOffsetToReveal(node: Position, viewport: Viewport, size: Canv
   'worklet';
   const { x, y, zoom } = viewport;
   const maxDistanceX = size.width / 2 / zoom - nodeWidth / 2;
-  const maxDistanceY = size.height / 2 / zoom - nodeHeight / 2;
+  const maxDistanceY = (size.height / 2 - TOP_INSET) / zoom - nodeHeight / 2;
   return {
     x: clampOrCenter(x, node.x - maxDistanceX, node.x + maxDistanceX) - x,
     y: clampOrCenter(y, node.y - maxDistanceY, node.y + maxDistanceY) - y,
   };
 }
 
-/** Clamps `viewport`. Most rows are narrow, so it also moves from an empty area to the nearest node. */
-export function getRestingViewport(viewport: Viewport, size: CanvasSize): Viewport {
+/** Clamps `viewport`. Most rows are narrow, so it also moves until one of `nodes` is in view. */
+export function getRestingViewport(
+  viewport: Viewport,
+  size: CanvasSize,
+  nodes: Position[],
+): Viewport {
   'worklet';
   const clamped = clampViewport(viewport, size);
-  const offset = allNodes
+  const offset = nodes
     .map((node) => getOffsetToReveal(node, clamped, size))
     .reduce((nearest, other) =>
       Math.hypot(other.x, other.y) < Math.hypot(nearest.x, nearest.y) ? other : nearest,
@@ -93,7 +98,7 @@ export function toTreePosition(
 }
 
 /** Multiplies the zoom by `factor`, keeping the tree stationary at `canvasPosition`. */
-export function zoomAbout(
+export function zoomViewportAbout(
   canvasPosition: Position,
   factor: number,
   viewport: Viewport,
