@@ -35,7 +35,7 @@ export function NameSection({ figure }: { figure: Figure }): ReactElement {
             <AppText style={styles.text}>{figure.alternateNames.join(', ')}</AppText>
           </NameFact>
         )}
-        <NameFact label={t('nameFacts.source')}>
+        <NameFact label={t('nameFacts.dictionary')}>
           <AppText style={styles.text}>{t('nameFacts.strongs', { number: strongsNumber })}</AppText>
         </NameFact>
         {verseRef && (
