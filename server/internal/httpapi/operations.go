@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -23,12 +24,14 @@ type route struct {
 // operationRules holds what openapi.yaml demands of a request and the generated code does not enforce.
 type operationRules struct {
 	requiresSession bool
+	// boundedParameters lists the query parameters whose schema has a maxLength.
+	boundedParameters []*openapi3.Parameter
 	// bodySchema is nil for an operation without a body.
 	bodySchema *openapi3.Schema
 }
 
 // newOperationMiddleware returns the middleware that gives each generated operation a deadline,
-// authenticates its caller and validates its body.
+// authenticates its caller and validates its input.
 func newOperationMiddleware(sessions *auth.Sessions) (api.HandlerMiddlewareFunc, error) {
 	definition, err := api.LoadDefinition()
 	if err != nil {
@@ -42,6 +45,9 @@ func newOperationMiddleware(sessions *auth.Sessions) (api.HandlerMiddlewareFunc,
 			return fmt.Errorf("route %v is not in openapi.yaml", getRoute(c))
 		}
 
+		// iOS would otherwise keep responses, with their notes and tokens, in its disk cache.
+		c.Set(fiber.HeaderCacheControl, "no-store")
+
 		request := &requestContext{fiberContext: c}
 		ctx, cancel := context.WithTimeout(context.WithValue(context.Background(), requestContextKey{}, request), requestTimeout)
 		defer cancel()
@@ -53,6 +59,9 @@ func newOperationMiddleware(sessions *auth.Sessions) (api.HandlerMiddlewareFunc,
 				return err
 			}
 			request.principal = principal
+		}
+		if err := validateQueryParameters(c, rules.boundedParameters); err != nil {
+			return err
 		}
 		if rules.bodySchema != nil {
 			if err := validateBodySchema(c, rules.bodySchema); err != nil {
@@ -81,7 +90,10 @@ func indexOperationRules(definition *openapi3.T) map[route]operationRules {
 			if operation.Security != nil {
 				security = *operation.Security
 			}
-			rules := operationRules{requiresSession: isSessionRequired(security)}
+			rules := operationRules{
+				requiresSession:   isSessionRequired(security),
+				boundedParameters: findBoundedParameters(slices.Concat(pathItem.Parameters, operation.Parameters)),
+			}
 			if operation.RequestBody != nil {
 				rules.bodySchema = operation.RequestBody.Value.Content.Get(fiber.MIMEApplicationJSON).Schema.Value
 			}
@@ -89,6 +101,16 @@ func indexOperationRules(definition *openapi3.T) map[route]operationRules {
 		}
 	}
 	return rulesByRoute
+}
+
+func findBoundedParameters(references openapi3.Parameters) []*openapi3.Parameter {
+	var parameters []*openapi3.Parameter
+	for _, reference := range references {
+		if parameter := reference.Value; parameter.In == openapi3.ParameterInQuery && parameter.Schema.Value.MaxLength != nil {
+			parameters = append(parameters, parameter)
+		}
+	}
+	return parameters
 }
 
 // isSessionRequired reports whether every alternative in security includes sessionToken.

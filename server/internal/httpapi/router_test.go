@@ -75,6 +75,27 @@ func TestRouter_RejectsValueWithoutItsUpdateTime(t *testing.T) {
 	assert.Contains(t, string(response.Body), "/viewportUpdatedAt")
 }
 
+func TestRouter_RejectsQueryParameterThatViolatesSchema(t *testing.T) {
+	user := newSyncClient(t, apitest.NewServer(t))
+	editIDs := map[string]string{"too long": strings.Repeat("a", 65), "empty": "", "invalid UTF-8": "%FF"}
+
+	for name, editID := range editIDs {
+		t.Run(name, func(t *testing.T) {
+			path := "/notes/" + uuid.NewString() + "?updatedAt=2027-01-01T00:00:00Z&editId=" + editID
+
+			user.Do(t, http.MethodDelete, path, nil).RequireError(t, api.ErrorCodeInvalidRequest)
+		})
+	}
+}
+
+func TestRouter_ForbidsCachingOfResponses(t *testing.T) {
+	user := apitest.NewServer(t).SignIn(t)
+
+	response := user.Do(t, http.MethodGet, "/sync", nil)
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
 func TestRouter_RejectsOversizedBody(t *testing.T) {
 	server := apitest.NewServer(t)
 	client := apitest.Client{URL: server.URL, Header: http.Header{"Expect": {"100-continue"}}}

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"reflect"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/go-playground/validator/v10"
@@ -14,6 +15,17 @@ import (
 	"biblefamilytree/server/api"
 	"biblefamilytree/server/internal/apperror"
 )
+
+// validateQueryParameters checks each of the string parameters that is present against its schema.
+func validateQueryParameters(c fiber.Ctx, parameters []*openapi3.Parameter) error {
+	for _, parameter := range parameters {
+		value, isPresent := c.Queries()[parameter.Name]
+		if isPresent && (!utf8.ValidString(value) || parameter.Schema.Value.VisitJSON(value) != nil) {
+			return apperror.New(api.ErrorCodeInvalidRequest, "the query parameter "+parameter.Name+" violates its schema")
+		}
+	}
+	return nil
+}
 
 // validateBodySchema checks the body against its OpenAPI schema. Decoding alone would turn a
 // missing or null string into "".
