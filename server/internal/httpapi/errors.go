@@ -56,10 +56,15 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		status := getStatus(coded.Code)
 
 		attributes := []any{"method", c.Method(), "route", c.Route().Path, "status", status, "code", coded.Code}
-		if status >= http.StatusInternalServerError {
+		_, isFiberError := errors.AsType[*fiber.Error](err)
+		switch {
+		case status >= http.StatusInternalServerError:
 			logger.Error("request failed", append(attributes, "error", err)...)
-		} else {
+		case isFiberError:
+			// Fiber's messages can quote the request.
 			logger.Info("request refused", attributes...)
+		default:
+			logger.Info("request refused", append(attributes, "error", err)...)
 		}
 
 		if coded.RetryAfter > 0 {

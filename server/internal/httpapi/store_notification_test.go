@@ -109,6 +109,17 @@ func TestGooglePlayNotification_RefusesSessionToken(t *testing.T) {
 	assert.Equal(t, api.EntitlementStatusActive, getEntitlement(t, user).Status)
 }
 
+func TestGooglePlayNotification_LogsCauseOfRefusalWithoutToken(t *testing.T) {
+	t.Parallel()
+	server := startStoreServer(t)
+	pushToken := server.googlePlay.SignPushToken(map[string]any{"aud": "https://other.example.test"})
+
+	sendGooglePlayNotification(t, apitest.Client{URL: server.URL, Token: pushToken}, "testNotification", "")
+
+	assert.Contains(t, server.Logs.String(), "expected audience")
+	assert.NotContains(t, server.Logs.String(), pushToken)
+}
+
 func TestStoreNotifications_AreRefusedWithoutStoreConfiguration(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
