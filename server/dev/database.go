@@ -44,7 +44,7 @@ func importMissingTranslations(ctx context.Context, db *gorm.DB, translationDire
 		path := filepath.Join(translationDirectory, string(translation.ID)+".txt")
 		verseCount, err := verse.ImportFile(ctx, db, translation.ID, path)
 		if errors.Is(err, fs.ErrNotExist) {
-			return fmt.Errorf("%s is missing: run `npx tsx scripts/translations/convert.ts` in the repository root", path)
+			return fmt.Errorf("%s is missing: run `npm run translations` in the repository root", path)
 		}
 		if err != nil {
 			return err
