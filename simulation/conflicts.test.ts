@@ -110,13 +110,14 @@ describe('a conflict version', () => {
     expect(tablet.notes).toMatchObject([{ body: 'winner', conflictVersions: [] }]);
   });
 
-  it('is deleted with its note', async () => {
+  it('stays recoverable when its note is deleted', async () => {
     const { phone, tablet, id } = await createDevicesWithConflict();
 
     await phone.deleteNote(id);
     await syncDevices(phone, tablet);
 
-    expect([...tablet.noteBodies, ...tablet.conflictBodies]).toEqual([]);
+    expect(tablet.notes).toEqual([]);
+    expect(tablet.conflictBodies).toEqual(['loser']);
   });
 });
 

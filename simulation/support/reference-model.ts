@@ -18,8 +18,8 @@ export class ReferenceModel {
     this.versionsById.set(id, [...(this.versionsById.get(id) ?? []), version]);
   }
 
-  releaseTexts(texts: (string | null)[]): void {
-    for (const text of texts) if (text !== null) this.requiredTexts.delete(text);
+  releaseText(text: string | null): void {
+    if (text !== null) this.requiredTexts.delete(text);
   }
 
   /** Returns the content of the newest version. On a tie, whichever arrived first may remain. */

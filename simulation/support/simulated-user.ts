@@ -38,7 +38,7 @@ export class SimulatedUser {
     }
     await this.device.engine.notes.save({ ...editor, body, figureId: null });
     this.editor = null;
-    this.model.releaseTexts([editor.baseBody]);
+    this.model.releaseText(editor.baseBody);
     this.recordNoteText(editor.id, body);
   }
 
@@ -48,7 +48,7 @@ export class SimulatedUser {
     if (!editor || !note) return;
     await this.device.engine.notes.delete(editor);
     this.editor = null;
-    this.model.releaseTexts([editor.baseBody, ...note.conflictVersions.map(({ body }) => body)]);
+    this.model.releaseText(editor.baseBody);
     this.recordVersion('notes', note.id, null);
   }
 
@@ -57,7 +57,7 @@ export class SimulatedUser {
     const version = note?.conflictVersions[0];
     if (!note || !version) return;
     await this.device.engine.notes.dismissConflictVersion(note.id, version.id);
-    this.model.releaseTexts([version.body]);
+    this.model.releaseText(version.body);
   }
 
   async restoreRecoveredEdit(choice: number): Promise<void> {

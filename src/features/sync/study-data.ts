@@ -32,7 +32,7 @@ export interface NoteInput extends NoteDeletion {
 
 export type StudySetInput = Pick<StudySet, 'id' | 'title' | 'theme' | 'figureIds'>;
 
-/** A conflict version of a deleted note: text that the deleting device never saw. */
+/** A conflict version of a deleted note: text that the user who deleted it may never have seen. */
 export interface RecoveredEdit {
   noteId: string;
   version: ConflictVersion;

@@ -48,12 +48,12 @@ export class NoteCollection extends ListCollection<NoteRecord, NotesSnapshot> {
     });
   }
 
-  /** Deletes the note together with the conflict versions that this device shows. */
+  /** The note's conflict versions, which the user may not have read, become recovered edits. */
   delete(deletion: NoteDeletion): Promise<void> {
     return this.editRecord(deletion.id, (current) => {
       if (current === undefined || current.version.deleted) return current;
       const content = { body: '', figureId: null, deleted: true };
-      return dismissVersions(this.createDirtyRecord(deletion, current, content), () => true);
+      return this.createDirtyRecord(deletion, current, content);
     });
   }
 
