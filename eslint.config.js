@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -14,8 +12,7 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: true },
-      // dev/ has its own package.json but uses the root's packages.
-      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+      'import/internal-regex': '^@/',
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -23,7 +20,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

@@ -4,6 +4,8 @@ import { dataset } from '@/dataset/dataset';
 
 import { renderApp } from '../../../test/render-app';
 
+jest.useFakeTimers();
+
 test('lists the 66 books in canonical order', async () => {
   await renderApp({ tab: 'Books' });
 

@@ -5,6 +5,8 @@ import { getFigure } from '@/dataset/dataset';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 
+jest.useFakeTimers();
+
 function renderFigure(
   figureId: string,
   services?: Awaited<ReturnType<typeof createSignedInServices>>,

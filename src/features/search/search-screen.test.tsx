@@ -4,6 +4,8 @@ import { getFigure } from '@/dataset/dataset';
 
 import { renderApp } from '../../../test/render-app';
 
+jest.useFakeTimers();
+
 async function searchFor(query: string) {
   const { user } = await renderApp({ route: { name: 'Search' } });
   await user.paste(screen.getByPlaceholderText('Search a name or meaning'), query);

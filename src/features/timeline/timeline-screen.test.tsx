@@ -5,6 +5,8 @@ import { dataset, getFigure } from '@/dataset/dataset';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 
+jest.useFakeTimers();
+
 async function renderTimeline() {
   return renderApp({
     tab: 'Timeline',

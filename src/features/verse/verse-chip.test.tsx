@@ -4,6 +4,8 @@ import { addFakeVerseRoutes } from '../../../dev/fake-verse-routes';
 import { createTestServices } from '../../../test/create-test-services';
 import { renderApp } from '../../../test/render-app';
 
+jest.useFakeTimers();
+
 const VERSE_TEXT = 'WEB text of MAT 1:13.';
 const UNAVAILABLE_TEXT = 'Verse text unavailable offline';
 
