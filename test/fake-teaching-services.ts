@@ -1,12 +1,10 @@
 import type { PdfDocument, PdfSharer } from '@/services/pdf-sharer';
 import type { PresentationDisplay } from '@/services/presentation-display';
 
-export const FAKE_FONT_BASE64 = 'Rk9OVA==';
-
 export class FakePdfSharer implements PdfSharer {
   readonly sharedDocuments: PdfDocument[] = [];
 
-  readFont = async (): Promise<string> => FAKE_FONT_BASE64;
+  readFont = async (): Promise<string> => btoa('FONT');
 
   sharePdf = jest.fn(async (document: PdfDocument): Promise<void> => {
     this.sharedDocuments.push(document);

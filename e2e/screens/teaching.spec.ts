@@ -6,6 +6,13 @@ import { getVisibleText, tapButton } from '../support/navigation';
 import { openStoredSet } from '../support/stored-records';
 import { expectSlide, presentSet, rotateDevice } from '../support/teaching';
 
+/** Waits for the tree, which mounts its nodes in batches. */
+async function presentWithWholeTree(page: Page): Promise<void> {
+  await presentSet(page);
+  const nodes = page.getByTestId('presentation').getByTestId(/^tree-node/);
+  await expect(nodes).toHaveCount(dataset.figures.length);
+}
+
 /** Starts and ends in landscape. */
 async function captureBothOrientations(page: Page, name: string): Promise<void> {
   await captureScreen(page, `teaching-${name}-landscape`);
@@ -24,7 +31,7 @@ test('a lesson of 5 figures', async ({ page }) => {
     title: 'Mothers in the line',
     figureIds: ['rahab', 'ruth', 'tamar-mother-of-perez', 'bathsheba', 'mary-mother-of-jesus'],
   });
-  await presentSet(page);
+  await presentWithWholeTree(page);
   await tapButton(page, 'Next figure');
   await expectSlideWithVerse(page, 'Ruth');
   await captureBothOrientations(page, 'lesson');
@@ -37,7 +44,7 @@ test('a lesson of 60 figures with the longest title, verse, name and meaning', a
     title: 'Priests, prophets and kings: a long look at those who were anointed before Jesus',
     figureIds: figureIds.slice(0, 60),
   });
-  await presentSet(page);
+  await presentWithWholeTree(page);
   await expectSlideWithVerse(page, 'Esther');
   await captureBothOrientations(page, 'long-verse');
 
@@ -53,7 +60,7 @@ test('a lesson of 60 figures with the longest title, verse, name and meaning', a
 test('a lesson of 1 figure whose verse is not cached', async ({ page }) => {
   await page.route('**/verses?*', (route) => route.abort());
   await openStoredSet(page, { title: 'The shepherd king', figureIds: ['david'] });
-  await presentSet(page);
+  await presentWithWholeTree(page);
   await expectSlide(page, 'David');
   await expect(getVisibleText(page, 'Verse text unavailable offline')).toBeVisible();
   await captureBothOrientations(page, 'offline');

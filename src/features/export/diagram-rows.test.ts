@@ -90,6 +90,20 @@ it('needs no indentation for 60 generations', () => {
   expect(rows.map(({ passingLines }) => passingLines.length)).toEqual(Array(60).fill(0));
 });
 
+it('starts at the earliest ancestor even when most figures descend from an indented one', () => {
+  const memberIds = ['adam', 'levi-son-of-jacob', 'jochebed', 'aaron', 'nahshon', 'jesus', 'peter'];
+
+  expect(formatRows(memberIds)[0]).toBe('root adam');
+});
+
+it('prefers a family line to a relationship by marriage', () => {
+  expect(formatRows(['ishmael', 'esau'])).toEqual([
+    'root abraham',
+    '  child ishmael',
+    '  descendant esau',
+  ]);
+});
+
 it('displays every member of any set exactly once', () => {
   assert(
     property(figureIdSets, (memberIds) => {
@@ -116,7 +130,7 @@ it('ends every line of any set at the other figure of its relationship', () => {
   );
 });
 
-it('indents any set by at most 10 columns, which leaves half a page for text', () => {
+it('indents any set by at most 10 columns, which leaves room for text', () => {
   assert(
     property(figureIdSets, (memberIds) => {
       const indents = createDiagramRows(memberIds).map(({ passingLines }) => passingLines.length);

@@ -62,19 +62,25 @@ function flattenTree(
   return [{ figureId: node.figureId, passingLines, incoming, outgoingLine }, ...lowerRows];
 }
 
-function getTotalIndent(root: DiagramNode): number {
-  return flattenTree(root, []).reduce((sum, { passingLines }) => sum + passingLines.length, 0);
+/** Exceeds any total indentation, because a parent drawn below a child is the harder to read. */
+const INVERTED_PARENT_COST = 10_000;
+
+function getLayoutCost(root: DiagramNode): number {
+  return flattenTree(root, []).reduce((cost, { passingLines, incoming }) => {
+    const isInvertedParent =
+      incoming?.relationship.type === 'parent_child' && incoming.lineStyle === 'other';
+    return cost + passingLines.length + (isInvertedParent ? INVERTED_PARENT_COST : 0);
+  }, 0);
 }
 
-/** Roots the tree where it needs the least indentation: at the earliest ancestor or the teacher. */
+/** Roots the tree where it costs least, which is at the earliest ancestor or at a teacher. */
 function buildBestTree(connectedIds: string[], edges: Relationship[]): DiagramNode {
   const childIds = edges.filter(({ type }) => type === 'parent_child').map(({ toId }) => toId);
   return connectedIds
     .filter((id) => !childIds.includes(id))
     .map((id) => buildTree(id, edges))
-    .map((root) => ({ root, totalIndent: getTotalIndent(root) }))
-    .reduce((best, candidate) => (candidate.totalIndent < best.totalIndent ? candidate : best))
-    .root;
+    .map((root) => ({ root, cost: getLayoutCost(root) }))
+    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).root;
 }
 
 /** Lays out `memberIds` and the figures that connect them. Larger trees come first. */

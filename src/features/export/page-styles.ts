@@ -51,7 +51,7 @@ h2 { padding: 20px 0 4px; }
 .figure h3 { font: 22px/30px ${fonts.serifBold}, serif; }
 .figure h3 small { font: 15px/1 ${fonts.serif}, serif; color: ${printColors.textSecondary}; }
 .original { float: right; margin-left: 16px; text-align: right; }
-.original-name { display: block; font: 25px/34px ${fonts.serif}, serif; }
+.original-name { display: block; font: 25px/37px ${fonts.serif}, serif; }
 .pronunciation { font-size: 10px; color: ${printColors.textSecondary}; }
 .meaning { font: 16px/21px ${fonts.serifItalic}, ${fonts.serif}, serif; color: ${printColors.accent}; }
 .role { margin-top: 2px; }

@@ -56,12 +56,13 @@ function pruneLeaves(edges: Relationship[], requiredIds: string[]): Relationship
 
 /** Finds the figures on the paths between `memberIds`, such as Jesus between two apostles. */
 function findConnectingIds(memberIds: string[]): string[] {
-  // A forerunner can precede by centuries, so that edge neither replaces nor extends a family line.
+  // A forerunner can precede by centuries, so that edge never leads to a connecting figure.
   const edges = sortByPriority(dataset.relationships).filter(
     (edge) => edge.type !== 'forerunner' || isBetween(edge, memberIds),
   );
+  // A direct edge makes connecting figures unnecessary, unless it would hide a family line.
   const directEdges = edges.filter(
-    (edge) => edge.type !== 'forerunner' && isBetween(edge, memberIds),
+    (edge) => edge.type !== 'forerunner' && edge.type !== 'in_law' && isBetween(edge, memberIds),
   );
   return getEndpointIds(pruneLeaves(removeCycles([...directEdges, ...edges]), memberIds));
 }

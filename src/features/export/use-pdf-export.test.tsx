@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeSyncServer } from '../../../test/fake-sync-server';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
+
+jest.useFakeTimers();
 
 const FAILURE_MESSAGE = 'The PDF could not be exported. Please try again.';
 
@@ -27,6 +30,18 @@ it('shares the handout under the title of the set', async () => {
   expect(pdfSharer.sharedDocuments).toEqual([
     { fileName: 'Ruth’s family.pdf', html: expect.stringContaining('Mother-in-law of Ruth') },
   ]);
+});
+
+it('opens the Paywall instead of sharing after a refund', async () => {
+  const services = await createSignedInServices({ entitlementStatus: 'refunded' });
+  const note = new FakeSyncServer(services.network).putNote({ body: 'Kept after the refund' });
+  await renderApp({ services, route: { name: 'NoteEditor', params: { noteId: note.id } } });
+  const exportButton = await screen.findByRole('button', { name: /^Export PDF/ });
+
+  await act(async () => fireEvent.press(exportButton));
+
+  expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeOnTheScreen();
+  expect(services.pdfSharer.sharedDocuments).toEqual([]);
 });
 
 it('is busy until the share sheet closes', async () => {

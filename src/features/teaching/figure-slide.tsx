@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -20,13 +20,17 @@ const ENTERING_ANIMATION = FadeIn.duration(240);
 const SCROLL_STYLE = { touchAction: 'pan-y' } as ViewStyle;
 
 export function FigureSlide({ figure, size }: FigureSlideProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const [headingHeight, setHeadingHeight] = useState(size.height / 2);
   return (
     <Animated.View entering={ENTERING_ANIMATION} style={styles.slide}>
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         indicatorStyle="white"
+        // Indicates that a long verse continues, on Android and on iOS respectively.
         persistentScrollbar
+        onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
         style={SCROLL_STYLE}
         contentContainerStyle={styles.content}
       >

@@ -9,7 +9,7 @@ import type { VerseRef } from '@/dataset/types';
 import { formatVerseRef } from '@/dataset/verse-ref';
 import { useTranslationId } from '@/features/sync/use-preferences';
 import { usePassage } from '@/features/verse/use-passage';
-import { colors, layout, radii, spacing } from '@/theme';
+import { colors, layout, radii, spacing, textStyles } from '@/theme';
 
 import { getVerseSize, scaleText, SLIDE_TEXT, type Size } from './slide-metrics';
 
@@ -25,15 +25,21 @@ export function KeyVerse({ verseRef, area, textScale }: KeyVerseProps): ReactEle
   const translation = useTranslationId().toUpperCase();
   const { data: passage, isFetching, refetch } = usePassage(verseRef);
   const reference = formatVerseRef(verseRef);
+  // Small phones keep the base size, because the reference is already the smallest text.
+  const referenceScale = Math.max(1, textScale);
 
   if (passage === undefined) {
     return (
-      <VerseStatus reference={reference} isLoading={isFetching} onRetry={() => void refetch()} />
+      <VerseStatus
+        reference={reference}
+        scale={referenceScale}
+        isLoading={isFetching}
+        onRetry={() => void refetch()}
+      />
     );
   }
 
-  // Small phones keep the base size, because the reference is already the smallest text.
-  const referenceSize = scaleText(SLIDE_TEXT.reference, Math.max(1, textScale));
+  const referenceSize = scaleText(SLIDE_TEXT.reference, referenceScale);
   const verseArea = { ...area, height: area.height - referenceSize.lineHeight };
   return (
     <View accessible>
@@ -49,19 +55,26 @@ export function KeyVerse({ verseRef, area, textScale }: KeyVerseProps): ReactEle
 
 interface VerseStatusProps {
   reference: string;
+  scale: number;
   isLoading: boolean;
   onRetry: () => void;
 }
 
 /** Keeps the reference prominent, so that the class can read the verse from a printed Bible. */
-function VerseStatus({ reference, isLoading, onRetry }: VerseStatusProps): ReactElement {
+function VerseStatus({ reference, scale, isLoading, onRetry }: VerseStatusProps): ReactElement {
   const { t } = useTranslation(['verse', 'common']);
   return (
     <View style={styles.status}>
       <Icon name={isLoading ? 'book-outline' : 'cloud-offline-outline'} color="textMuted" />
       <View accessible style={styles.statusText}>
-        <AppText variant="heading">{reference}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="heading" style={scaleText(textStyles.heading, scale)}>
+          {reference}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={scaleText(textStyles.caption, scale)}
+        >
           {t(isLoading ? 'loading' : 'unavailable')}
         </AppText>
       </View>

@@ -28,7 +28,7 @@ export const SLIDE_TEXT = {
 
 const MIN_TEXT_SCALE = 0.74;
 const MAX_TEXT_SCALE = 1.9;
-const MIN_VERSE_FONT_SIZE = 16;
+const MIN_VERSE_FONT_SIZE = 15;
 const MIN_MEANING_FONT_SIZE = 17;
 
 /** Cardo's mean character widths in em, with room for wide letters and for ragged line ends. */

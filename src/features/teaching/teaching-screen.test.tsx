@@ -3,9 +3,12 @@ import { AccessibilityInfo, BackHandler, StatusBar } from 'react-native';
 
 import { lineageFigureIds } from '@/dataset/dataset';
 
+import { addFakeVerseRoutes } from '../../../dev/fake-verse-routes';
 import { FakeSyncServer } from '../../../test/fake-sync-server';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices, type AccountTestServices } from '../../../test/signed-in-services';
+
+jest.useFakeTimers();
 
 async function present(figureIds = ['naomi', 'ruth', 'boaz'], givenServices?: AccountTestServices) {
   const services = givenServices ?? (await createSignedInServices({ hasPremium: true }));
@@ -70,10 +73,21 @@ describe('a slide', () => {
     expect(screen.getByText('Ruth 1:16')).toBeOnTheScreen();
   });
 
-  it('loads an unavailable verse on retry', async () => {
+  it('loads an unavailable verse when the connection returns', async () => {
     const { network } = await presentOffline(['ruth']);
     await screen.findByText('Verse text unavailable offline');
+
     await act(async () => network.setOnline(true));
+
+    expect(await screen.findByText('WEB text of RUT 1:16.')).toBeOnTheScreen();
+  });
+
+  it('loads a refused verse on retry', async () => {
+    const services = await createSignedInServices({ hasPremium: true });
+    services.network.addRoute('GET', '/verses', () => ({ status: 503 }));
+    await present(['ruth'], services);
+    await screen.findByText('Verse text unavailable offline');
+    addFakeVerseRoutes(services.network);
 
     await pressButton('Try again');
 
