@@ -121,6 +121,11 @@ const styles = StyleSheet.create({
   },
   progress: { height: 3, borderRadius: radii.full, backgroundColor: colors.accent },
   body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  stepControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stepControls: {
+    marginTop: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   verse: { flex: 1, alignItems: 'center' },
 });
