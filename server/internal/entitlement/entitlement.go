@@ -63,3 +63,15 @@ func HasActive(ctx context.Context, db *gorm.DB, userID string) (bool, error) {
 	}
 	return hasActive, nil
 }
+
+// RequireActive fails with entitlement_required unless userID has an active entitlement.
+func RequireActive(ctx context.Context, db *gorm.DB, userID string) error {
+	hasActive, err := HasActive(ctx, db, userID)
+	if err != nil {
+		return err
+	}
+	if !hasActive {
+		return errEntitlementRequired
+	}
+	return nil
+}

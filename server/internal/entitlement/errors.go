@@ -26,6 +26,8 @@ var (
 	ErrProviderUnavailable      = apperror.New(api.ErrorCodeStoreUnavailable, "billingProvider is not configured on this server")
 )
 
+var errEntitlementRequired = apperror.New(api.ErrorCodeEntitlementRequired, "the request requires an active entitlement")
+
 var lookupRejections = []error{
 	ErrReceiptInvalid, ErrReceiptWrongApp, ErrReceiptWrongProduct, ErrReceiptTestPurchase, ErrReceiptCanceled,
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"biblefamilytree/server/api"
-	"biblefamilytree/server/internal/apperror"
 	"biblefamilytree/server/internal/entitlement"
 	"biblefamilytree/server/internal/verse"
 )
@@ -45,12 +44,5 @@ func (h *Handler) authorizeTranslation(ctx context.Context, translationID api.Tr
 	if err != nil {
 		return err
 	}
-	isEntitled, err := entitlement.HasActive(ctx, h.DB, principal.UserID)
-	if err != nil {
-		return err
-	}
-	if !isEntitled {
-		return apperror.New(api.ErrorCodeEntitlementRequired, "this translation requires an active entitlement")
-	}
-	return nil
+	return entitlement.RequireActive(ctx, h.DB, principal.UserID)
 }

@@ -12,13 +12,9 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"biblefamilytree/server/api"
-	"biblefamilytree/server/internal/apperror"
 	"biblefamilytree/server/internal/auth"
 	"biblefamilytree/server/internal/entitlement"
 )
-
-var errEntitlementRequired = apperror.New(api.ErrorCodeEntitlementRequired, "this write requires an active entitlement")
 
 // Service reads and writes study data.
 type Service struct {
@@ -81,14 +77,7 @@ func getNextCursor(cursor, now time.Time) time.Time {
 }
 
 func (w *writeTransaction) requireEntitlement(ctx context.Context) error {
-	hasActive, err := entitlement.HasActive(ctx, w.tx, w.userID)
-	if err != nil {
-		return err
-	}
-	if !hasActive {
-		return errEntitlementRequired
-	}
-	return nil
+	return entitlement.RequireActive(ctx, w.tx, w.userID)
 }
 
 // readRecord reads the user's record with the given id into row, and reports whether it exists.
