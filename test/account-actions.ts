@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { FAKE_SIGN_IN_CODE } from '../dev/fake-account-routes';
+
 /** Runs the fake timers and the promises that are due within `durationMs`. */
 export async function advanceTime(durationMs = 100): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -17,5 +19,12 @@ export async function submitEmail(email = 'ruth@example.test'): Promise<void> {
 
 export async function enterCode(code: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
+  await advanceTime();
+}
+
+/** Completes the open sign-in screen, and waits for the screen under it to continue. */
+export async function completeSignIn(): Promise<void> {
+  await submitEmail();
+  await enterCode(FAKE_SIGN_IN_CODE);
   await advanceTime();
 }

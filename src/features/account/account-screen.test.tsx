@@ -6,6 +6,7 @@ import { systemClock } from '@/features/sync/engine/clock';
 import { SyncEngine } from '@/features/sync/engine/sync-engine';
 
 import { advanceTime, pressButton } from '../../../test/account-actions';
+import { createNoteInput } from '../../../test/create-test-engine';
 import { FakeSyncServer } from '../../../test/fake-sync-server';
 import { renderApp } from '../../../test/render-app';
 import {
@@ -30,12 +31,7 @@ async function createServicesWithUnsentNotes(noteCount: number) {
   const engine = new SyncEngine({ ...services, session, clock: systemClock });
   await engine.start();
   for (let index = 0; index < noteCount; index += 1) {
-    await engine.notes.save({
-      id: services.createId(),
-      body: 'A note',
-      figureId: null,
-      baseBody: null,
-    });
+    await engine.notes.save(createNoteInput('A note'));
   }
   engine.stop();
   return services;
@@ -74,9 +70,11 @@ describe('about', () => {
 
 describe('signing out', () => {
   it('needs no confirmation when the final sync sends everything', async () => {
-    const services = await renderAccount(await createServicesWithUnsentNotes(1));
-    const server = new FakeSyncServer(services.network);
+    const services = await createServicesWithUnsentNotes(1);
     services.network.setOnline(true);
+    await renderAccount(services);
+    // The attempt at launch found no server, and its retry is not due yet.
+    const server = new FakeSyncServer(services.network);
 
     await pressButton('Sign out');
 

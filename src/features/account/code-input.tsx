@@ -27,7 +27,6 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps): Rea
         aria-label={t('signIn.codeLabel')}
         value={code}
         autoFocus
-        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, styles.input]}
@@ -56,7 +55,8 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps): Rea
 }
 
 const styles = StyleSheet.create({
-  // The text is small enough for the first cell to cover it. An invisible input receives no touches.
+  // The text and the caret are small enough for the first cell to cover them. An invisible input
+  // receives no touches, and `caretHidden` disables Android's Paste menu.
   input: {
     paddingHorizontal: spacing.md,
     color: colors.textPrimary,

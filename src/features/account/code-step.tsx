@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { useAnnouncement } from '@/components/use-announcement';
 import { toApiError } from '@/services/api/api-error';
 
 import { CodeInput } from './code-input';
@@ -34,6 +35,7 @@ export function CodeStep({ email, onChangeEmail, onComplete }: CodeStepProps): R
   const codeRequest = useCodeRequest();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const error = verification.error ?? codeRequest.error;
+  useAnnouncement(codeRequest.isSuccess ? t('signIn.resent') : undefined);
 
   function verifyCode(completeCode: string): void {
     codeRequest.reset();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -28,12 +28,17 @@ export function TranslationChoiceScreen(): ReactElement {
   const runWithPremium = usePremiumGate();
   const selectedId = useTranslationId();
   const saveTranslationId = useSaveTranslationId();
+  // The Paywall can run `selectTranslation` in a session that started after the tap.
+  const saveTranslationIdRef = useRef(saveTranslationId);
+  useLayoutEffect(() => {
+    saveTranslationIdRef.current = saveTranslationId;
+  }, [saveTranslationId]);
 
   function selectTranslation(translationId: TranslationId): void {
     playSelectionHaptic();
-    saveTranslationId(translationId).catch(() =>
-      showToast({ message: t('translation.saveFailed'), isError: true }),
-    );
+    saveTranslationIdRef
+      .current(translationId)
+      .catch(() => showToast({ message: t('translation.saveFailed'), isError: true }));
   }
 
   return (

@@ -28,7 +28,9 @@ export function EntitlementProvider({ children }: { children: ReactNode }): Reac
 
   return (
     <EntitlementContext value={store}>
-      <PremiumGateProvider hasPremium={hasPremium}>{hasStarted && children}</PremiumGateProvider>
+      <PremiumGateProvider hasPremium={hasPremium} userId={session?.userId ?? null}>
+        {hasStarted && children}
+      </PremiumGateProvider>
     </EntitlementContext>
   );
 }

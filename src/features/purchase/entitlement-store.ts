@@ -75,8 +75,8 @@ export class EntitlementStore {
 
   /**
    * Submits the pending receipt, if any, and refetches the status. Resolves to the error code of
-   * the refetch, or null. Refreshes run in sequence, so an older response never replaces a newer
-   * one, and calls made during one refresh share the next.
+   * the refetch, or to null when the server answered. Refreshes run in sequence, so an older
+   * response never replaces a newer one, and calls made during one refresh share the next.
    */
   refresh(): Promise<ApiErrorCode | null> {
     this.queuedRefresh ??= this.lastOperation.then(() => {
@@ -105,7 +105,7 @@ export class EntitlementStore {
   }
 
   private async runRefresh(): Promise<ApiErrorCode | null> {
-    if (this.session === null || this.isStopped) return null;
+    if (this.session === null || this.isStopped) return 'unauthenticated';
     clearTimeout(this.retryTimeoutId);
     const { http } = this.session;
     const { pendingReceipt } = this.state.getState();

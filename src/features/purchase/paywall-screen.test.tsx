@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createErrorResponse, FAKE_SIGN_IN_CODE } from '../../../dev/fake-account-routes';
-import { advanceTime, enterCode, pressButton, submitEmail } from '../../../test/account-actions';
+import { createErrorResponse } from '../../../dev/fake-account-routes';
+import { advanceTime, completeSignIn, pressButton } from '../../../test/account-actions';
 import { renderApp } from '../../../test/render-app';
 import {
   createSignedInServices,
@@ -19,12 +19,6 @@ async function openPaywall(services: AccountTestServices) {
   await renderApp({ tab: 'Account', services });
   await pressButton(/^Bible translation/);
   return { ...services, buy };
-}
-
-async function completeSignIn() {
-  await submitEmail();
-  await enterCode(FAKE_SIGN_IN_CODE);
-  await advanceTime();
 }
 
 function queryActionResult() {
@@ -77,8 +71,19 @@ describe('buying', () => {
     expect(queryActionResult()).toBeOnTheScreen();
   });
 
-  it('charges once for a double tap', async () => {
+  it('completes one purchase for a double tap', async () => {
     const { buy } = await openPaywall(await createSignedInServices());
+
+    fireEvent.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
+
+    expect(buy).toHaveBeenCalledTimes(1);
+    expect(queryActionResult()).toBeOnTheScreen();
+  });
+
+  it('opens the store once for a double tap that is then canceled', async () => {
+    const { buy, billing } = await openPaywall(await createSignedInServices());
+    billing.setBehavior('cancel');
 
     fireEvent.press(screen.getByRole('button', { name: BUY_LABEL }));
     await pressButton(BUY_LABEL);

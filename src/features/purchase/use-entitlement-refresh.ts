@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Session } from '@/features/account/session-store';
 import { toApiError } from '@/services/api/api-error';
 import { useServices } from '@/services/services-context';
+import { subscribeToReconnect } from '@/services/subscribe-to-reconnect';
 
 import type { EntitlementStore } from './entitlement-store';
 
@@ -18,11 +19,7 @@ export function useEntitlementRefresh(store: EntitlementStore, session: Session 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void store.refresh();
     });
-    let wasOnline = true;
-    const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      if (isOnline && !wasOnline) void store.refresh();
-      wasOnline = isOnline;
-    });
+    const unsubscribeReconnect = subscribeToReconnect(connectivity, () => void store.refresh());
     const { response: interceptors } = session.http.interceptors;
     const interceptorId = interceptors.use(undefined, (error: unknown) => {
       if (toApiError(error).code === 'entitlement_required') void store.refresh();
@@ -31,7 +28,7 @@ export function useEntitlementRefresh(store: EntitlementStore, session: Session 
 
     return () => {
       interceptors.eject(interceptorId);
-      unsubscribeConnectivity();
+      unsubscribeReconnect();
       appStateSubscription.remove();
       store.stop();
     };

@@ -24,10 +24,15 @@ export function usePurchaseFlow(): PurchaseFlow {
   const entitlement = useEntitlementStore();
   const isSignedIn = useSession((state) => state.session !== null);
   const deferredIntentRef = useRef<PurchaseIntent>(undefined);
+  // A second tap can arrive before `isPending` disables the buttons.
+  const isRunningRef = useRef(false);
   const { mutate, reset, variables, isPending, data } = useMutation({
     // Attempts run one at a time across screens, so a second attempt sees the first one's payment.
     scope: { id: 'purchase' },
     mutationFn: (intent: PurchaseIntent) => runPurchase(intent, entitlement, billing),
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
   });
 
   // An outcome describes one account, and must not outlive its session.
@@ -44,7 +49,9 @@ export function usePurchaseFlow(): PurchaseFlow {
   );
 
   function start(intent: PurchaseIntent): void {
+    if (isRunningRef.current) return;
     if (isSignedIn) {
+      isRunningRef.current = true;
       mutate(intent);
       return;
     }

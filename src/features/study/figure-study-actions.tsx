@@ -16,6 +16,7 @@ export function FigureStudyActions({ figureId }: { figureId: string }): ReactEle
   const runWithPremium = usePremiumGate();
   const isLocked = !useHasPremium();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && isLocked) setIsSheetOpen(false);
   const openNoteEditor = (): void => navigation.navigate('NoteEditor', { figureId });
 
   return (
@@ -34,7 +35,7 @@ export function FigureStudyActions({ figureId }: { figureId: string }): ReactEle
           onPress: () => runWithPremium({ feature: 'studySets' }, () => setIsSheetOpen(true)),
         }}
       />
-      {isSheetOpen && !isLocked && (
+      {isSheetOpen && (
         <AddToSetSheet figure={getFigure(figureId)} onClose={() => setIsSheetOpen(false)} />
       )}
     </>

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { Session } from '@/features/account/session-store';
 import { useServices } from '@/services/services-context';
+import { subscribeToReconnect } from '@/services/subscribe-to-reconnect';
 
 import { systemClock } from './engine/clock';
 import { LiveConnection } from './engine/live-connection';
@@ -23,13 +24,9 @@ export function useSyncTriggers(engine: SyncEngine, session: Session | null): vo
     });
     liveConnection.open();
 
-    let wasOnline = true;
-    const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      if (isOnline && !wasOnline) {
-        syncNow();
-        if (AppState.currentState !== 'background') liveConnection.open();
-      }
-      wasOnline = isOnline;
+    const unsubscribeReconnect = subscribeToReconnect(connectivity, () => {
+      syncNow();
+      if (AppState.currentState !== 'background') liveConnection.open();
     });
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -41,7 +38,7 @@ export function useSyncTriggers(engine: SyncEngine, session: Session | null): vo
     });
 
     return () => {
-      unsubscribeConnectivity();
+      unsubscribeReconnect();
       appStateSubscription.remove();
       liveConnection.close();
     };
