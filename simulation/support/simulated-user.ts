@@ -53,7 +53,8 @@ export class SimulatedUser {
   }
 
   async dismissConflictVersion(choice: number): Promise<void> {
-    const note = selectItem(this.device.notes, choice);
+    const conflictedNotes = this.device.notes.filter((note) => note.conflictVersions.length > 0);
+    const note = selectItem(conflictedNotes, choice);
     const version = note?.conflictVersions[0];
     if (!note || !version) return;
     await this.device.engine.notes.dismissConflictVersion(note.id, version.id);
@@ -62,9 +63,9 @@ export class SimulatedUser {
 
   async restoreRecoveredEdit(choice: number): Promise<void> {
     const edit = selectItem(this.device.engine.notes.getSnapshot().recoveredEdits, choice);
-    if (!edit || this.editor) return;
+    if (!edit) return;
     await this.device.engine.notes.restoreRecoveredEdit(edit);
-    this.recordNoteText(edit.noteId, edit.version.body);
+    this.model.requiredTexts.add(edit.version.body);
   }
 
   async saveStudySet(choice: number, title: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { INPUT_PROPS, inputStyles } from '@/components/input-styles';
@@ -12,16 +12,11 @@ import { layout, spacing, textStyles } from '@/theme';
 
 interface NoteBodyFieldProps {
   control: Control<NoteFields>;
-  isReadOnly: boolean;
   autoFocus: boolean;
 }
 
 /** The input has no `maxLength`, which counts UTF-16 units and silently truncates pasted text. */
-export function NoteBodyField({
-  control,
-  isReadOnly,
-  autoFocus,
-}: NoteBodyFieldProps): ReactElement {
+export function NoteBodyField({ control, autoFocus }: NoteBodyFieldProps): ReactElement {
   const { t } = useTranslation('notes');
   const getValidationMessage = useValidationMessage();
   const {
@@ -34,15 +29,6 @@ export function NoteBodyField({
   const errorMessage = showsError ? getValidationMessage(error?.message) : undefined;
   useAnnouncement(errorMessage);
 
-  if (isReadOnly) {
-    return (
-      <ScrollView contentContainerStyle={styles.page}>
-        <AppText variant="prose" selectable>
-          {value}
-        </AppText>
-      </ScrollView>
-    );
-  }
   return (
     <>
       <TextInput
@@ -53,7 +39,7 @@ export function NoteBodyField({
         aria-label={t('editor.body')}
         placeholder={t('editor.placeholder')}
         value={value}
-        style={[inputStyles.input, textStyles.prose, styles.page, styles.input]}
+        style={[inputStyles.input, textStyles.prose, styles.input]}
         onChangeText={onChange}
         onBlur={onBlur}
       />
@@ -67,8 +53,11 @@ export function NoteBodyField({
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.md },
-  // iOS ignores `paddingVertical` at the top of a multiline input.
-  input: { paddingTop: spacing.md, textAlignVertical: 'top' },
+  input: {
+    paddingHorizontal: layout.screenPadding,
+    // iOS ignores `paddingVertical` at the top of a multiline input.
+    paddingTop: spacing.md,
+    textAlignVertical: 'top',
+  },
   error: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
 });

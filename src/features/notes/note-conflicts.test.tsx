@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { NOTE_ID, openSavedNote, queryBodyField } from '../../../test/note-editor-support';
+import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton, selectTab, triggerSync } from '../../../test/study-support';
 
 jest.useFakeTimers();
@@ -69,6 +70,22 @@ describe('a conflict version', () => {
     await pressButton('Save');
 
     expect(server.notes.get(NOTE_ID)).toMatchObject({ body: 'Losing text', conflictVersions: [] });
+  });
+
+  it('that is restored offline is not overwritten by a draft of its deleted note', async () => {
+    const { services, server } = await openSavedNote();
+    await fillField('Note text', 'Draft text');
+    screen.unmount();
+    server.putNote({ id: NOTE_ID, body: '', deleted: true, updatedAt: LATER, conflictVersions });
+    await renderApp({ tab: 'Study', services });
+    await act(async () => services.network.setOnline(false));
+
+    await pressButton('Restore');
+    await pressButton(/Unsaved draft/);
+    await pressButton('Save');
+
+    expect(screen.getByText('Draft text')).toBeVisible();
+    expect(screen.getByText('Losing text')).toBeVisible();
   });
 
   it('is removed when it is dismissed', async () => {

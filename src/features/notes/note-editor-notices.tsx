@@ -32,6 +32,8 @@ export function NoteEditorNotices({
   const { t } = useTranslation(['notes', 'study']);
   const { retryNote } = useNoteActions();
   const isUnchangedDraft = hasChanges && storedDraft?.body === input.body;
+  // A read-only editor displays the live note and cannot save.
+  const reportedChange = isReadOnly || isDeleting ? null : remoteChange;
 
   return (
     <ScrollView
@@ -44,13 +46,11 @@ export function NoteEditorNotices({
       {!isReadOnly && isUnchangedDraft && (
         <Notice icon="create-outline" message={t('study:draft.restored')} />
       )}
-      {remoteChange === 'deleted' && !isDeleting && (
-        <Notice message={t('editor.deletedElsewhere')} />
-      )}
-      {remoteChange === 'edited' && hasChanges && (
+      {reportedChange === 'deleted' && <Notice message={t('editor.deletedElsewhere')} />}
+      {reportedChange === 'edited' && hasChanges && (
         <Notice message={t('editor.changedElsewhereWhileEditing')} />
       )}
-      {remoteChange === 'edited' && !hasChanges && (
+      {reportedChange === 'edited' && !hasChanges && (
         <Notice message={t('editor.changedElsewhere')}>
           <Chip icon="refresh-outline" label={t('editor.showLatest')} onPress={loadLatest} />
         </Notice>

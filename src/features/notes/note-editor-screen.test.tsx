@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native';
 
-import { createErrorResponse } from '../../../dev/fake-account-routes';
 import {
   NOTE_ID,
   openNewNote,
@@ -222,6 +221,29 @@ describe('the note editor', () => {
     expect(services.pdfSharer.sharedDocuments[0]?.html).toContain('Saved text');
   });
 
+  it('has a button that hides the open keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await openSavedNote();
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    dismissKeyboard.mockClear();
+
+    await pressButton('Hide keyboard');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  });
+
+  it('shows the saved text beside its draft after a refund', async () => {
+    const { services } = await openSavedNote();
+    await fillField('Note text', 'Half a thought');
+
+    services.account.entitlementStatus = 'refunded';
+    await triggerSync(services);
+
+    expect(screen.getByText('Saved text')).toBeVisible();
+    expect(screen.getByText('Half a thought')).toBeVisible();
+  });
+
   it('is read-only after a refund', async () => {
     await openSavedNote({}, 'refunded');
 
@@ -234,9 +256,6 @@ describe('the note editor', () => {
     const { services } = await openNewNote();
     await fillField('Note text', 'Half a thought');
     services.account.entitlementStatus = 'refunded';
-    services.network.addRoute('GET', '/sync', () =>
-      createErrorResponse(403, 'entitlement_required'),
-    );
     await triggerSync(services);
 
     await pressButton('Close');

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/components/screen-props';
 import { useSession } from '@/features/account/session-context';
-import { FallbackScreen } from '@/features/study/shared/fallback-screen';
-import { LockedState } from '@/features/study/shared/locked-state';
+import { LockedScreen, UnloadedScreen } from '@/features/study/shared/fallback-screen';
 import { RecordLimitGuard } from '@/features/study/shared/record-limit-guard';
-import { UnloadedState } from '@/features/study/shared/storage-states';
 import { MAX_NOTE_COUNT } from '@/features/sync/study-data-rules';
 import { useNoteDraft } from '@/features/sync/use-draft';
 import { useNotes } from '@/features/sync/use-notes';
@@ -23,20 +21,8 @@ export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'
   const { notes, loadState } = useNotes();
   const draft = useNoteDraft(noteId);
 
-  if (isSignedOut) {
-    return (
-      <FallbackScreen>
-        <LockedState feature="notes" />
-      </FallbackScreen>
-    );
-  }
-  if (loadState !== 'loaded' || draft.isLoading) {
-    return (
-      <FallbackScreen>
-        <UnloadedState loadState={loadState} />
-      </FallbackScreen>
-    );
-  }
+  if (isSignedOut) return <LockedScreen feature="notes" />;
+  if (loadState !== 'loaded' || draft.isLoading) return <UnloadedScreen loadState={loadState} />;
   return (
     <RecordLimitGuard
       isBlocked={params.noteId === undefined && notes.length >= MAX_NOTE_COUNT}

@@ -21,6 +21,7 @@ import { NoteBodyField } from './note-body-field';
 import { NoteEditorNotices } from './note-editor-notices';
 import { NoteFigureField } from './note-figure-field';
 import { NoteToolbar } from './note-toolbar';
+import { ReadOnlyNoteBody } from './read-only-note-body';
 import { useNoteForm } from './use-note-form';
 
 interface NoteFormProps {
@@ -116,7 +117,11 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
             writeError={writeError}
           />
           <NoteFigureField control={form.control} isReadOnly={isReadOnly} />
-          <NoteBodyField control={form.control} isReadOnly={isReadOnly} autoFocus={isNew} />
+          {isReadOnly ? (
+            <ReadOnlyNoteBody formState={formState} />
+          ) : (
+            <NoteBodyField control={form.control} autoFocus={isNew} />
+          )}
           <NoteToolbar
             formState={formState}
             onDelete={note && !isReadOnly ? requestDeletion : undefined}

@@ -11,6 +11,7 @@ import { countCodePoints, MAX_NOTE_LENGTH } from '@/features/sync/study-data-rul
 import { SyncBadge } from '@/features/sync/sync-badge';
 import { colors, layout, spacing } from '@/theme';
 
+import { HideKeyboardButton } from './hide-keyboard-button';
 import type { NoteFormState } from './use-note-form';
 
 interface NoteToolbarProps {
@@ -47,6 +48,7 @@ export function NoteToolbar({
         {note?.syncState.status === 'synced' && <Timestamp value={note.updatedAt} />}
         {note?.syncState.status === 'pending' && <SyncBadge syncState={note.syncState} />}
       </View>
+      <HideKeyboardButton />
       <IconButton
         icon="share-outline"
         color="accent"

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createErrorResponse } from '../../../dev/fake-account-routes';
 import { renderApp } from '../../../test/render-app';
@@ -95,6 +96,18 @@ describe('the notes list', () => {
     expect(screen.queryByText('Noah builds')).toBeNull();
   });
 
+  it('hides the keyboard when a search result is opened', async () => {
+    const { services, server } = await createStudyAccount();
+    server.putNote({ body: 'Noah builds' });
+    await renderApp({ tab: 'Study', services });
+    await fillField('Search your notes', 'noah');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton(/Noah builds/);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
   it('says when no note matches', async () => {
     const { services, server } = await createStudyAccount();
     server.putNote({ body: 'Noah builds' });
@@ -154,7 +167,7 @@ describe('the notes list', () => {
     expect(await screen.findByText('Still mine')).toBeVisible();
   });
 
-  it('restores text that was written to a note deleted elsewhere', async () => {
+  it('turns the recovered text of a deleted note into a new note', async () => {
     const { services, server } = await createStudyAccount();
     server.putNote({
       id: 'note-1',
@@ -166,10 +179,10 @@ describe('the notes list', () => {
 
     await pressButton('Restore');
 
-    expect(server.notes.get('note-1')).toMatchObject({
-      body: 'Written on the train',
-      deleted: false,
-    });
+    expect([...server.notes.values()]).toMatchObject([
+      { id: 'note-1', deleted: true, conflictVersions: [] },
+      { body: 'Written on the train', deleted: false },
+    ]);
   });
 
   it('keeps notes readable after a refund', async () => {

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/components/screen-props';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
-import { FallbackScreen } from '@/features/study/shared/fallback-screen';
-import { LockedState } from '@/features/study/shared/locked-state';
+import { LockedScreen, UnloadedScreen } from '@/features/study/shared/fallback-screen';
 import { RecordLimitGuard } from '@/features/study/shared/record-limit-guard';
-import { UnloadedState } from '@/features/study/shared/storage-states';
 import { MAX_SET_COUNT } from '@/features/sync/study-data-rules';
 import { useStudySetDraft } from '@/features/sync/use-draft';
 import { useStudySets } from '@/features/sync/use-study-sets';
@@ -20,13 +18,7 @@ export function StudySetEditorScreen({
   const { createId } = useServices();
   const [setId] = useState(() => params.setId ?? createId());
   const hasPremium = useHasPremium();
-  if (!hasPremium) {
-    return (
-      <FallbackScreen>
-        <LockedState feature="studySets" />
-      </FallbackScreen>
-    );
-  }
+  if (!hasPremium) return <LockedScreen feature="studySets" />;
   return (
     <StudySetFormLoader
       setId={setId}
@@ -52,13 +44,7 @@ function StudySetFormLoader({
   const { studySets, loadState } = useStudySets();
   const draft = useStudySetDraft(setId);
 
-  if (loadState !== 'loaded' || draft.isLoading) {
-    return (
-      <FallbackScreen>
-        <UnloadedState loadState={loadState} />
-      </FallbackScreen>
-    );
-  }
+  if (loadState !== 'loaded' || draft.isLoading) return <UnloadedScreen loadState={loadState} />;
   return (
     <RecordLimitGuard
       isBlocked={isNew && studySets.length >= MAX_SET_COUNT}

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -9,9 +10,11 @@ import { IconButton } from '@/components/icon-button';
 import type { ScreenProps } from '@/components/screen-props';
 import { dataset } from '@/dataset/dataset';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
-import { FallbackScreen } from '@/features/study/shared/fallback-screen';
-import { LockedState } from '@/features/study/shared/locked-state';
-import { UnloadedState } from '@/features/study/shared/storage-states';
+import {
+  FallbackScreen,
+  LockedScreen,
+  UnloadedScreen,
+} from '@/features/study/shared/fallback-screen';
 import { useRecordAction } from '@/features/study/shared/use-record-action';
 import type { StudySetFields } from '@/features/sync/study-data-rules';
 import { SyncBadge } from '@/features/sync/sync-badge';
@@ -23,13 +26,7 @@ import { LessonView } from './lesson-view';
 
 export function StudySetScreen({ route: { params } }: ScreenProps<'StudySet'>): ReactElement {
   const hasPremium = useHasPremium();
-  if (!hasPremium) {
-    return (
-      <FallbackScreen>
-        <LockedState feature="studySets" />
-      </FallbackScreen>
-    );
-  }
+  if (!hasPremium) return <LockedScreen feature="studySets" />;
   return 'lessonId' in params ? <StarterLesson {...params} /> : <OwnStudySet {...params} />;
 }
 
@@ -63,7 +60,12 @@ function StarterLesson({ lessonId }: { lessonId: string }): ReactElement {
       lesson={lesson}
       kindLabel={t('detail.starterLesson')}
       headerActions={
-        <Chip icon="copy-outline" label={t('detail.copy')} onPress={() => copyStudySet(lesson)} />
+        <Chip
+          icon="copy-outline"
+          label={t('detail.copy')}
+          style={styles.headerChip}
+          onPress={() => copyStudySet(lesson)}
+        />
       }
     />
   );
@@ -85,13 +87,8 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const studySet = useStudySet(setId);
 
-  if (studySet === undefined) {
-    return (
-      <FallbackScreen>
-        {loadState === 'loaded' ? <DeletedState /> : <UnloadedState loadState={loadState} />}
-      </FallbackScreen>
-    );
-  }
+  if (loadState !== 'loaded') return <UnloadedScreen loadState={loadState} />;
+  if (studySet === undefined) return <DeletedSetScreen />;
 
   const duplicateStudySet = (): void =>
     copyStudySet({
@@ -104,7 +101,10 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
     void runAction({
       write: () => deleteStudySet(setId),
       successMessage: t('detail.deleted'),
-      onSuccess: () => navigation.goBack(),
+      onSuccess: () => {
+        // The user may have navigated back during the write.
+        if (navigation.isFocused()) navigation.goBack();
+      },
     });
   };
 
@@ -133,6 +133,7 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
             <Chip
               icon="create-outline"
               label={t('detail.edit')}
+              style={styles.headerChip}
               onPress={() => navigation.navigate('StudySetEditor', { setId })}
             />
           </>
@@ -152,15 +153,20 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
   );
 }
 
-function DeletedState(): ReactElement {
+function DeletedSetScreen(): ReactElement {
   const { t } = useTranslation(['studySets', 'common']);
   const navigation = useNavigation();
   return (
-    <EmptyState
-      icon="trash-outline"
-      title={t('detail.missingTitle')}
-      message={t('detail.missingMessage')}
-      action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
-    />
+    <FallbackScreen>
+      <EmptyState
+        icon="trash-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+        action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
+      />
+    </FallbackScreen>
   );
 }
+
+// At large text sizes the label wraps, so that the header fits the screen.
+const styles = StyleSheet.create({ headerChip: { flexShrink: 1 } });

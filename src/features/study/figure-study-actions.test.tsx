@@ -40,10 +40,12 @@ describe('notes on Figure Detail', () => {
 
   it('omits the notes of other figures', async () => {
     const { services, server } = await createStudyAccount();
-    server.putNote({ figureId: 'boaz' });
+    server.putNote({ body: 'She stayed', figureId: 'ruth' });
+    server.putNote({ body: 'He noticed', figureId: 'boaz' });
     await renderApp({ route, services });
 
-    expect(screen.queryByText('Your notes')).toBeNull();
+    expect(await screen.findByText('She stayed')).toBeVisible();
+    expect(screen.queryByText('He noticed')).toBeNull();
   });
 
   it('lists three notes and the rest on request', async () => {

@@ -20,7 +20,7 @@ export function useNotes(): NotesSnapshot {
 }
 
 /** Re-renders only when this note changes. */
-export function useNote(id: string | undefined): SyncedNote | undefined {
+export function useNote(id: string): SyncedNote | undefined {
   const { notes } = useSyncEngine();
   return useSyncExternalStore(notes.subscribe, () =>
     notes.getSnapshot().notes.find((note) => note.id === id),

@@ -6,7 +6,7 @@ import type { TranslationId } from '@/services/api/api-types';
 import type { Viewport } from './study-data';
 import { useSyncEngine } from './sync-context';
 
-export const DEFAULT_TRANSLATION_ID: TranslationId = 'web';
+const DEFAULT_TRANSLATION_ID: TranslationId = 'web';
 
 export interface ViewportPreference {
   /** Stays true after the first load, also when the account changes. */

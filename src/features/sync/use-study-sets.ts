@@ -18,7 +18,7 @@ export function useStudySets(): StudySetsSnapshot {
 }
 
 /** Re-renders only when this set changes. */
-export function useStudySet(id: string | undefined): SyncedStudySet | undefined {
+export function useStudySet(id: string): SyncedStudySet | undefined {
   const { studySets } = useSyncEngine();
   return useSyncExternalStore(studySets.subscribe, () =>
     studySets.getSnapshot().studySets.find((studySet) => studySet.id === id),

@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+
+import { LockedState } from './locked-state';
+import { UnloadedState } from './storage-states';
 
 /** A closable screen that displays a state, such as locked or loading, instead of its content. */
 export function FallbackScreen({ children }: { children: ReactNode }): ReactElement {
@@ -10,5 +13,21 @@ export function FallbackScreen({ children }: { children: ReactNode }): ReactElem
       <ScreenHeader dismissal="close" />
       {children}
     </Screen>
+  );
+}
+
+export function LockedScreen(props: ComponentProps<typeof LockedState>): ReactElement {
+  return (
+    <FallbackScreen>
+      <LockedState {...props} />
+    </FallbackScreen>
+  );
+}
+
+export function UnloadedScreen(props: ComponentProps<typeof UnloadedState>): ReactElement {
+  return (
+    <FallbackScreen>
+      <UnloadedState {...props} />
+    </FallbackScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/touchable';
 import type { SyncState } from '@/features/sync/study-data';
@@ -26,9 +26,15 @@ export function RecordCard({
   onPress,
   onRetry,
 }: RecordCardProps): ReactElement {
+  const openRecord = (): void => {
+    // A screen that mounts under an open keyboard does not learn the keyboard's height.
+    Keyboard.dismiss();
+    onPress();
+  };
+
   return (
     <View style={styles.card}>
-      <Touchable aria-label={label} style={styles.content} onPress={onPress}>
+      <Touchable aria-label={label} style={styles.content} onPress={openRecord}>
         {children}
         <View style={styles.footer}>
           {footer}

@@ -64,14 +64,14 @@ export class NoteCollection extends ListCollection<NoteRecord, NotesSnapshot> {
     );
   }
 
-  /** Restores a deleted note with the recovered text. */
-  restoreRecoveredEdit({ noteId, version }: RecoveredEdit): Promise<void> {
-    return this.save({
-      id: noteId,
-      body: version.body,
-      figureId: version.figureId,
-      baseBody: null,
-    });
+  /**
+   * Saves the recovered text as a new note. Under `noteId`, saving a draft of the deleted note
+   * would overwrite the text while it is still unsent.
+   */
+  async restoreRecoveredEdit({ noteId, version }: RecoveredEdit): Promise<void> {
+    const { body, figureId } = version;
+    await this.save({ id: this.context.createId(), body, figureId, baseBody: null });
+    await this.dismissConflictVersion(noteId, version.id);
   }
 
   protected override needsUpload(record: NoteRecord): boolean {
