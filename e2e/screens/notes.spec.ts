@@ -8,9 +8,16 @@ import {
   refundScholar,
 } from '../support/account';
 import { captureScreen } from '../support/capture-screen';
-import { SERVER_URL } from '../support/environment';
 import { getVisibleText, openApp, openFigure, tapButton } from '../support/navigation';
-import { createNote, getCard, getNoteField, openStudySection, putNote } from '../support/study';
+import {
+  createNote,
+  deleteRecord,
+  getCard,
+  getNoteField,
+  openAppWithPendingPull,
+  openStudySection,
+  putNote,
+} from '../support/study';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -49,16 +56,12 @@ test('notes before there are any', async ({ page }) => {
   await openStudySection(page, 'Notes');
   await captureScreen(page, 'notes-signed-out');
 
-  const credentials = await createSession(page);
-  await buyScholar(page, credentials.token);
-  const { promise: pullFailure, resolve: failPull } = createDeferred();
-  await page.route('**/sync*', (route) => pullFailure.then(() => route.abort()));
-  await openAppWithSession(page, credentials);
+  const failPulls = await openAppWithPendingPull(page);
   await openStudySection(page, 'Notes');
   await expect(getVisibleText(page, 'Syncing your notes')).toBeVisible();
   await captureScreen(page, 'notes-syncing');
 
-  failPull();
+  failPulls();
   await expect(getVisibleText(page, 'Your notes haven’t synced yet')).toBeVisible();
   await captureScreen(page, 'notes-first-sync-failed');
 
@@ -77,11 +80,31 @@ test('notes before there are any', async ({ page }) => {
   await captureScreen(page, 'note-editor-discard');
 });
 
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
+test('notes when the storage fails', async ({ page }) => {
+  await openAppWithNotes(page);
+  await tapButton(page, 'New note');
+  await getNoteField(page).fill('Boaz tells the reapers to drop grain on purpose.');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('storage is full');
+    };
+  });
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, /^We couldn’t save this on your device/)).toBeVisible();
+  await captureScreen(page, 'note-editor-save-failed');
+
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('/sync/')) throw new Error(`cannot read key "${key}"`);
+      return getItem.call(this, key);
+    };
+  });
+  await openApp(page);
+  await openStudySection(page, 'Notes');
+  await expect(getVisibleText(page, 'We couldn’t open your work')).toBeVisible();
+  await captureScreen(page, 'notes-load-failed');
+});
 
 test('notes list, search and editor', async ({ page }) => {
   await openAppWithNotes(page);
@@ -127,12 +150,16 @@ test('notes that are not synced', async ({ page }) => {
 });
 
 test('notes at the limit, with an unreadable record', async ({ page }) => {
-  const { token, userId } = await openAppAsScholar(page);
+  // The notes are written before the app opens, which would otherwise pull after each one.
+  const credentials = await createSession(page);
+  const { token, userId } = credentials;
+  await buyScholar(page, token);
   for (let day = 1; day <= 500; day += 1) {
     await putNote(page, token, { body: `Reading plan, day ${day}` });
   }
-  await page.evaluate((key) => localStorage.setItem(key, '{'), `user/${userId}/sync/notes/note-1`);
-  await openApp(page);
+  const unreadableKey = `user/${userId}/sync/notes/note-1`;
+  await page.addInitScript((key) => localStorage.setItem(key, '{'), unreadableKey);
+  await openAppWithSession(page, credentials);
   await openStudySection(page, 'Notes');
   await expect(getVisibleText(page, '500 notes')).toBeVisible();
   await captureScreen(page, 'notes-limit-and-unreadable');
@@ -145,10 +172,7 @@ test('notes in conflict, then after a refund', async ({ page }) => {
   const { token, noteIds } = await openAppWithNotes(page);
   const body = 'Loyal love\nCompare Ruth’s vow with Ittai’s words to David in 2 Samuel 15:21.';
   await putNote(page, token, { id: noteIds[0], body, updatedAt: getTimestamp(0.1) });
-  await page.request.delete(`${SERVER_URL}/notes/${noteIds[1]}`, {
-    params: { updatedAt: getTimestamp(0) },
-    headers: { Authorization: `Bearer ${token}` },
-  });
+  await deleteRecord(page, token, `/notes/${noteIds[1]}`);
   await expect(getVisibleText(page, 'Recovered text')).toBeVisible();
   await captureScreen(page, 'notes-recovered');
 
@@ -159,12 +183,14 @@ test('notes in conflict, then after a refund', async ({ page }) => {
   await captureScreen(page, 'note-editor-changed-elsewhere');
   await page.getByRole('tab', { name: /^Other versions/ }).tap();
   await captureScreen(page, 'note-editor-versions');
+  await page.getByRole('tab', { name: 'Note', exact: true }).tap();
+  await getNoteField(page).fill('Loyal love\nA second thought, not yet saved.');
 
   await refundScholar(page, token);
   await openApp(page);
   await openStudySection(page, 'Notes');
   await expect(getVisibleText(page, 'Your notes are read-only')).toBeVisible();
   await captureScreen(page, 'notes-read-only');
-  await getCard(page, 'Loyal love').tap();
+  await getCard(page, 'Rewritten on the tablet').tap();
   await captureScreen(page, 'note-read-only');
 });

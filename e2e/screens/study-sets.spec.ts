@@ -3,7 +3,14 @@ import { expect, test } from '@playwright/test';
 import { openAppAsScholar, refundScholar } from '../support/account';
 import { captureScreen } from '../support/capture-screen';
 import { getVisibleText, openApp, openFigure, openTab, tapButton } from '../support/navigation';
-import { fillNewStudySet, getCard, openStudySection, putStudySet } from '../support/study';
+import {
+  deleteRecord,
+  fillNewStudySet,
+  getCard,
+  openAppWithPendingPull,
+  openStudySection,
+  putStudySet,
+} from '../support/study';
 
 test('starter lessons', async ({ page }) => {
   await openApp(page);
@@ -18,6 +25,28 @@ test('starter lessons', async ({ page }) => {
   await getCard(page, 'The women of Matthew 1').tap();
   await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
   await captureScreen(page, 'set-starter-lesson');
+});
+
+test('study sets before the first pull', async ({ page }) => {
+  const failPulls = await openAppWithPendingPull(page);
+  await openStudySection(page, 'Study Sets');
+  await expect(getVisibleText(page, 'Syncing your study sets')).toBeVisible();
+  await captureScreen(page, 'sets-syncing');
+
+  failPulls();
+  await expect(getVisibleText(page, 'Your study sets haven’t synced yet')).toBeVisible();
+  await captureScreen(page, 'sets-first-sync-failed');
+});
+
+test('a study set that another device deletes', async ({ page }) => {
+  const { token } = await openAppAsScholar(page);
+  const setId = await putStudySet(page, token, { title: 'Harvest Sunday', figureIds: ['ruth'] });
+  await openStudySection(page, 'Study Sets');
+  await getCard(page, 'Harvest Sunday').tap();
+
+  await deleteRecord(page, token, `/sets/${setId}`);
+  await expect(getVisibleText(page, 'This study set was deleted')).toBeVisible();
+  await captureScreen(page, 'set-deleted-elsewhere');
 });
 
 test('creating a study set', async ({ page }) => {

@@ -4,6 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { ApiSchemas } from '../../src/services/api/api-types';
 
+import { openAppAsScholar } from './account';
 import { SERVER_URL } from './environment';
 import { openTab, tapButton } from './navigation';
 import { dragFingers } from './touch';
@@ -111,11 +112,31 @@ export async function putNote(
   return id;
 }
 
-/** Writes a new set through the server's API, as another device would. */
+/** Writes a new set through the server's API, as another device would, and returns its id. */
 export async function putStudySet(
   page: Page,
   token: string,
   fields: Partial<ApiSchemas['StudySetInput']>,
-): Promise<void> {
-  await putRecord(page, token, `/sets/${randomUUID()}`, { theme: '', ...fields });
+): Promise<string> {
+  const id = randomUUID();
+  await putRecord(page, token, `/sets/${id}`, { theme: '', ...fields });
+  return id;
+}
+
+/** Deletes the record at `path` through the server's API, as another device would. */
+export async function deleteRecord(page: Page, token: string, path: string): Promise<void> {
+  const response = await page.request.delete(SERVER_URL + path, {
+    params: { updatedAt: new Date().toISOString() },
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await expect(response).toBeOK();
+}
+
+/** Opens a purchased account whose pulls stay pending. The returned function makes them fail. */
+export async function openAppWithPendingPull(page: Page): Promise<() => void> {
+  let failPulls = (): void => {};
+  const failure = new Promise<void>((resolve) => (failPulls = resolve));
+  await page.route('**/sync*', (route) => failure.then(() => route.abort()));
+  await openAppAsScholar(page);
+  return failPulls;
 }
