@@ -28,7 +28,11 @@ test('screens: books', async ({ page }) => {
   await captureScreen(page, 'books-figures');
   await tapButton(page, 'Back');
   await page.getByRole('tab', { name: 'New Testament' }).tap();
-  await page.getByRole('button', { name: /^Matthew, / }).hover();
+  await expect(page.getByRole('tab', { name: 'New Testament', selected: true })).toBeVisible();
+  const matthewRow = page.getByRole('button', { name: /^Matthew, / });
+  await expect(matthewRow).toBeInViewport();
+  await captureScreen(page, 'books-new-testament');
+  await matthewRow.hover();
   await page.mouse.wheel(0, -760);
   await tapButton(page, /^Joel, /);
   await captureScreen(page, 'books-empty');

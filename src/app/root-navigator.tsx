@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CreditsScreen } from '@/features/account/credits-screen';
 import { SignInScreen } from '@/features/account/sign-in-screen';
@@ -21,6 +22,7 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -44,7 +46,7 @@ export function RootNavigator(): ReactElement {
       {/* These slide up as cards: iOS cannot present a native modal while a sheet is closing. */}
       <Stack.Group
         screenOptions={{
-          animation: 'slide_from_bottom',
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
           animationDuration: 280,
           gestureEnabled: false,
         }}

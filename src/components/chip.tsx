@@ -52,7 +52,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: layout.minTouchSize, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: layout.minTouchSize,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: 32,
     flexDirection: 'row',

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
+import { AppModal } from './app-modal';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -34,14 +35,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <AppModal transparent animationType="fade" title={title} onRequestClose={onCancel}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
         <View style={styles.dialog}>
           <AppText variant="heading" align="center" role="heading">
@@ -62,7 +56,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -7,6 +7,7 @@ import type { Figure } from '@/dataset/types';
 import { AppText } from './app-text';
 import { cardStyles } from './card-styles';
 import { FigureAvatar } from './figure-avatar';
+import { FigureName } from './figure-name';
 import { Icon } from './icon';
 import { LockBadge, useLockableLabel } from './lock-badge';
 import { Touchable, type TouchableProps } from './touchable';
@@ -33,10 +34,7 @@ export function FigureRow({
     <Touchable aria-label={label} style={[cardStyles.row, style]} {...touchableProps}>
       <FigureAvatar figure={figure} />
       <View style={cardStyles.rowText}>
-        <AppText variant="name">
-          {name}
-          <AppText variant="caption" color="textMuted">{`  ${disambiguator}`}</AppText>
-        </AppText>
+        <FigureName figure={figure} />
         <AppText variant="meaning" color="accent">
           {meaning}
         </AppText>

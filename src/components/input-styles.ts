@@ -1,12 +1,12 @@
 import { StyleSheet, type TextInputProps } from 'react-native';
 
-import { colors, fonts, layout, radii, spacing } from '@/theme';
+import { colors, fonts, layout, MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 export const INPUT_PROPS = {
   placeholderTextColor: colors.textMuted,
   selectionColor: colors.accent,
   keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: 2,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
 } as const satisfies TextInputProps;
 
 export const inputStyles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 
 import { colors, layout } from '@/theme';
 
@@ -24,8 +24,14 @@ export function Screen({
   isFullWidth = false,
   hasGradient = false,
 }: ScreenContainerProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.background}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom safe area, which `SafeAreaView` still pads.
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
+      style={styles.background}
+    >
       {hasGradient && (
         <LinearGradient colors={[colors.surfaceHigh, colors.background]} style={styles.gradient} />
       )}

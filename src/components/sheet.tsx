@@ -6,13 +6,15 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radii, spacing } from '@/theme';
 
+import { AppModal } from './app-modal';
 import { AppText } from './app-text';
+import { BottomBar } from './bottom-bar';
 import { IconButton } from './icon-button';
 
 interface SheetProps {
@@ -38,14 +40,7 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
   const marginHorizontal = Math.max(0, (windowWidth - layout.maxContentWidth) / 2);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent title={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           ref={sheetRef}
@@ -82,16 +77,16 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
           </BottomSheetScrollView>
           {footer !== undefined && (
             // The sheet takes its height from the scrolling content, so the footer overlaps it.
-            <View
+            <BottomBar
               style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
-            </View>
+            </BottomBar>
           )}
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -131,12 +126,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  footer: {
-    paddingTop: spacing.md,
-    paddingHorizontal: layout.screenPadding,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surfaceLow,
-  },
+  footer: { backgroundColor: colors.surfaceLow },
   content: { paddingHorizontal: layout.screenPadding },
 });

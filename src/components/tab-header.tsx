@@ -26,9 +26,12 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 64,
     flexDirection: 'row',
+    // At a large text size, the controls move under the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: layout.screenPadding,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
 });

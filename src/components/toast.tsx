@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
@@ -20,7 +20,7 @@ const ToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error('useToast requires a ToastProvider ancestor');
 });
 
-/** Returns a function that displays a short message over the current screen. */
+/** Returns a function that displays a short message over the screen, but under a `Modal`. */
 export function useToast(): (toast: Toast) => void {
   return use(ToastContext);
 }
@@ -39,23 +39,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && (
-        <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Icon
-            name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-            size={20}
-            color={toast.isError ? 'error' : 'success'}
-          />
-          <AppText style={styles.message}>{toast.message}</AppText>
-        </View>
-      )}
+      {/* Always mounted: it only detects a keyboard that opens after it mounts. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && (
+          <View style={[styles.toast, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+            <Icon
+              name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+              size={20}
+              color={toast.isError ? 'error' : 'success'}
+            />
+            <AppText style={styles.message}>{toast.message}</AppText>
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
     maxWidth: '90%',
     alignSelf: 'center',
     flexDirection: 'row',
@@ -68,7 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceHigh,
     boxShadow: `0 6px 20px ${colors.scrim}`,
-    pointerEvents: 'none',
   },
   message: { flexShrink: 1, fontSize: 15 },
 });

@@ -2,7 +2,7 @@ import { dataset, getEra } from './dataset';
 import { splitIntoWords } from './normalize-text';
 import type { Figure } from './types';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_RESULT_COUNT = 50;
 
 interface SearchEntry {

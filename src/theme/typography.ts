@@ -9,6 +9,9 @@ export const fonts = {
   sansSemiBold: 'Inter_600SemiBold',
 } as const;
 
+/** The limit on the system text size, as a factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const textStyles = {
   display: { fontFamily: fonts.serifBold, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.serifBold, fontSize: 28, lineHeight: 36 },

@@ -9,7 +9,7 @@ import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { getBookFigures } from '@/dataset/book-figures';
 import type { Book } from '@/dataset/types';
-import { colors, radii } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 export function BookRow({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation(['books', 'common']);
@@ -27,18 +27,27 @@ export function BookRow({ book }: { book: Book }): ReactElement {
           {book.order}
         </AppText>
       </View>
-      <AppText variant="name" style={cardStyles.rowText}>
-        {book.name}
-      </AppText>
-      <AppText variant="caption" color={count === 0 ? 'textMuted' : 'textSecondary'}>
-        {figureCount}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="name">{book.name}</AppText>
+        <AppText variant="caption" color={count === 0 ? 'textMuted' : 'textSecondary'}>
+          {figureCount}
+        </AppText>
+      </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  // At a large text size, the count moves under the name.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   cover: {
     width: 32,
     height: 40,

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { SectionLabel } from '@/components/section-label';
 import { getBook } from '@/dataset/dataset';
-import { spacing } from '@/theme';
 
 export function BooksSection({ bookIds }: { bookIds: string[] }): ReactElement {
   const { t } = useTranslation('figure');
@@ -14,7 +13,7 @@ export function BooksSection({ bookIds }: { bookIds: string[] }): ReactElement {
   return (
     <>
       <SectionLabel>{t('books')}</SectionLabel>
-      <View style={styles.chips}>
+      <ChipGroup>
         {bookIds.map((bookId) => (
           <Chip
             key={bookId}
@@ -23,11 +22,7 @@ export function BooksSection({ bookIds }: { bookIds: string[] }): ReactElement {
             onPress={() => navigation.navigate('BookFigures', { bookId })}
           />
         ))}
-      </View>
+      </ChipGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

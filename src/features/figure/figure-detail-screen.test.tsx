@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getFigure } from '@/dataset/dataset';
 
@@ -43,6 +43,19 @@ test('opens a relative', async () => {
   await user.press(screen.getByRole('button', { name: 'Husband: Boaz' }));
 
   expect(screen.getByText(getFigure('boaz').story)).toBeOnTheScreen();
+});
+
+test('opens a relative once on a double tap', async () => {
+  const { user } = await renderFigure('ruth');
+  const { onClick } = screen.getByRole('button', { name: 'Husband: Boaz' }).props;
+
+  await act(async () => {
+    onClick({});
+    onClick({});
+  });
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByText(getFigure('ruth').story)).toBeOnTheScreen();
 });
 
 test('opens the Paywall for a locked relative', async () => {

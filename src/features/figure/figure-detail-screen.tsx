@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
-import { EmptyState } from '@/components/empty-state';
+import { LockedState } from '@/components/locked-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import type { ScreenProps } from '@/components/screen-props';
@@ -49,7 +49,11 @@ function FigureContent({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        // Otherwise the first tap in the kinship picker only dismisses the keyboard.
+        keyboardShouldPersistTaps="handled"
+      >
         <FigureHero figure={figure} />
         <FigureInfoTiles figure={figure} />
         <SectionLabel>{t('story')}</SectionLabel>
@@ -71,13 +75,9 @@ function LockedFigure({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');
   const runWithPremium = usePremiumGate();
   return (
-    <EmptyState
-      icon="lock-closed-outline"
+    <LockedState
       title={t('locked.title', { name: figure.name })}
-      action={{
-        label: t('locked.action'),
-        onPress: () => runWithPremium({ feature: 'figures', figureId: figure.id }),
-      }}
+      onUnlock={() => runWithPremium({ feature: 'figures', figureId: figure.id })}
     />
   );
 }

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { cardStyles } from '@/components/card-styles';
 import { Icon, type IconName } from '@/components/icon';
+import { useFontScale } from '@/components/use-font-scale';
 import { getBook, getEra } from '@/dataset/dataset';
 import type { Figure } from '@/dataset/types';
 import { formatApproximateYear } from '@/i18n/format-year';
 import { spacing } from '@/theme';
 
 const MAX_NAMED_BOOK_COUNT = 2;
+const MIN_TILE_WIDTH = 160;
 
 export function FigureInfoTiles({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');
@@ -36,8 +38,9 @@ interface InfoTileProps {
 }
 
 function InfoTile({ icon, label, value }: InfoTileProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
-    <View accessible style={[cardStyles.row, styles.tile]}>
+    <View accessible style={[cardStyles.row, styles.tile, { flexBasis }]}>
       <Icon name={icon} size={20} color="accent" />
       <View style={cardStyles.rowText}>
         <AppText variant="caption" color="textMuted">
@@ -53,6 +56,6 @@ function InfoTile({ icon, label, value }: InfoTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: 160, gap: spacing.sm },
+  tile: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   value: { fontSize: 15, lineHeight: 20 },
 });

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FigureRow } from '@/components/figure-row';
@@ -20,6 +20,12 @@ interface FigureListProps {
 export function FigureList({ title, figures, renderRow }: FigureListProps): ReactElement {
   const openFigure = useOpenFigure();
   const isFigureLocked = useIsFigureLocked();
+  const listRef = useRef<FlashListRef<Figure>>(null);
+
+  // New search results start at the top, also after the previous ones were scrolled.
+  const contentKey = figures.map(({ id }) => id).join();
+  useEffect(() => listRef.current?.scrollToTop(), [contentKey]);
+
   const renderDefaultRow = (figure: Figure): ReactElement => (
     <FigureRow
       figure={figure}
@@ -29,6 +35,7 @@ export function FigureList({ title, figures, renderRow }: FigureListProps): Reac
   );
   return (
     <FlashList
+      ref={listRef}
       data={figures}
       keyExtractor={(figure) => figure.id}
       renderItem={({ item }) => (renderRow ?? renderDefaultRow)(item)}
@@ -36,7 +43,6 @@ export function FigureList({ title, figures, renderRow }: FigureListProps): Reac
       ListHeaderComponentStyle={styles.header}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={styles.content}
-      // New search results must start at the top instead of following the previous first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -5,11 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { cardStyles } from '@/components/card-styles';
 import { SectionLabel } from '@/components/section-label';
+import { useFontScale } from '@/components/use-font-scale';
 import type { Figure } from '@/dataset/types';
 import { VerseChip } from '@/features/verse/verse-chip';
 import { spacing } from '@/theme';
 
 import { useLanguageName } from './use-language-name';
+
+/** With less room than this beside its label, a value moves under it. */
+const MIN_VALUE_WIDTH = 150;
 
 export function NameSection({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');
@@ -49,22 +53,31 @@ export function NameSection({ figure }: { figure: Figure }): ReactElement {
 }
 
 function NameFact({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const flexBasis = MIN_VALUE_WIDTH * useFontScale();
   return (
     <View style={styles.fact}>
       <AppText variant="caption" color="textMuted" style={styles.label}>
         {label}
       </AppText>
-      <View style={styles.value}>{children}</View>
+      <View style={[styles.value, { flexBasis }]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  fact: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fact: {
+    minHeight: 36,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   label: { minWidth: 88 },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

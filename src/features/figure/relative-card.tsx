@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { cardStyles } from '@/components/card-styles';
 import { FigureAvatar } from '@/components/figure-avatar';
+import { FigureName } from '@/components/figure-name';
 import { Icon } from '@/components/icon';
 import { LockBadge, useLockableLabel } from '@/components/lock-badge';
 import { Touchable } from '@/components/touchable';
@@ -38,12 +39,7 @@ export function RelativeCard({ relative }: { relative: Relative }): ReactElement
       </View>
       <View style={styles.content}>
         <View aria-hidden style={[styles.names, verseRefs.length > 1 && styles.fullWidth]}>
-          <AppText variant="bodyStrong">
-            {figure.name}
-            {isNamesake && (
-              <AppText variant="caption" color="textMuted">{`  ${figure.disambiguator}`}</AppText>
-            )}
-          </AppText>
+          <FigureName figure={figure} hasDisambiguator={isNamesake} />
           <AppText variant="caption" color="textSecondary">
             {role}
           </AppText>

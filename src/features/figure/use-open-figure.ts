@@ -16,6 +16,8 @@ export function useOpenFigure(): (figure: Figure) => void {
   const runWithPremium = usePremiumGate();
   return useCallback(
     (figure) => {
+      // The second tap of a double tap would push the screen again.
+      if (!navigation.isFocused()) return;
       const openDetail = (): void =>
         navigation.dispatch(StackActions.push('FigureDetail', { figureId: figure.id }));
       if (figure.isFree) openDetail();

@@ -21,6 +21,8 @@ export function FilterButton({ filters, onApply }: FilterButtonProps): ReactElem
   const hasPremium = useHasPremium();
   const runWithPremium = usePremiumGate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A refund closes the sheet for good, so that a later purchase does not reopen it.
+  if (isSheetOpen && !hasPremium) setIsSheetOpen(false);
   const isActive = hasActiveFilters(filters);
 
   const applyAndClose = (draft: Filters): void => {
@@ -38,7 +40,7 @@ export function FilterButton({ filters, onApply }: FilterButtonProps): ReactElem
         style={[styles.button, !isActive && styles.inactive]}
         onPress={() => runWithPremium({ feature: 'filters' }, () => setIsSheetOpen(true))}
       />
-      {isSheetOpen && hasPremium && (
+      {isSheetOpen && (
         <FiltersSheet
           appliedFilters={filters}
           onApply={applyAndClose}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { Sheet } from '@/components/sheet';
 import { useAnnouncement } from '@/components/use-announcement';
 import { dataset } from '@/dataset/dataset';
@@ -55,7 +56,7 @@ export function FiltersSheet({
         />
       ))}
       <GroupHeader title={t('eras')} selectedCount={draft.eraIds.length} />
-      <View style={styles.eras}>
+      <ChipGroup>
         {dataset.eras.map(({ id, name }) => (
           <Chip
             key={id}
@@ -66,7 +67,7 @@ export function FiltersSheet({
             onPress={() => updateDraft({ eraIds: toggleItem(draft.eraIds, id) })}
           />
         ))}
-      </View>
+      </ChipGroup>
     </Sheet>
   );
 }
@@ -134,7 +135,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  eras: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   footer: { gap: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.md },
   action: { flex: 1 },

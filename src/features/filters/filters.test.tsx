@@ -20,6 +20,17 @@ async function applyFilters(labels: string[]) {
   return services;
 }
 
+async function changeEntitlement(
+  { account, network }: Awaited<ReturnType<typeof createSignedInServices>>,
+  status: 'active' | 'refunded',
+) {
+  account.entitlementStatus = status;
+  // The app refreshes the entitlement when it reconnects.
+  network.setOnline(false);
+  network.setOnline(true);
+  await advanceTime();
+}
+
 it('counts the result before it is applied', async () => {
   await selectFilters(['Spouse', 'Beginnings']);
 
@@ -72,14 +83,20 @@ it('pauses the filters for "Show in tree" of a hidden figure', async () => {
 });
 
 it('deactivates the filters after a refund', async () => {
-  const { account, network } = await applyFilters(['Judges']);
-  account.entitlementStatus = 'refunded';
+  const services = await applyFilters(['Judges']);
 
-  // The app refreshes the entitlement when it reconnects.
-  network.setOnline(false);
-  network.setOnline(true);
-  await advanceTime();
+  await changeEntitlement(services, 'refunded');
 
   expect(screen.getByLabelText('Filters, locked')).toBeOnTheScreen();
   expect(getNodeLabels('tree-node')).toHaveLength(152);
+});
+
+it('does not reopen the sheet when a purchase follows a refund', async () => {
+  const services = await selectFilters([]);
+
+  await changeEntitlement(services, 'refunded');
+  await changeEntitlement(services, 'active');
+
+  expect(screen.getByLabelText('Filters')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Apply')).not.toBeOnTheScreen();
 });

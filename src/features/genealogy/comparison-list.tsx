@@ -2,13 +2,13 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { JumpBar } from '@/components/jump-bar';
 import { dataset } from '@/dataset/dataset';
 import { playSelectionHaptic } from '@/services/haptics';
 import { spacing } from '@/theme';
 
 import { ColumnHeadings, GroupHeading, SectionHeading } from './comparison-headings';
 import { buildComparisonRows, type ComparisonRow } from './comparison-rows';
-import { JumpBar } from './jump-bar';
 import { LIST_PADDING, NamesRow } from './names-row';
 import { NoteCard } from './note-card';
 import { getSectionText } from './section-text';

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 
+jest.useFakeTimers();
+
 async function renderComparison({ hasPremium = true } = {}) {
   const services = await createSignedInServices({ hasPremium });
   return renderApp({ services, route: { name: 'GenealogyComparison' } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/empty-state';
+import { LockedState } from '@/components/locked-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
@@ -20,11 +20,10 @@ export function GenealogyComparisonScreen(): ReactElement {
       {hasPremium ? (
         <ComparisonList />
       ) : (
-        <EmptyState
-          icon="lock-closed-outline"
+        <LockedState
           title={t('locked.title')}
           message={t('locked.message')}
-          action={{ label: t('locked.action'), onPress: openPaywall }}
+          onUnlock={openPaywall}
         />
       )}
     </Screen>

@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 
+jest.useFakeTimers();
+
 async function renderKinship(fromFigureId: string, toFigureId: string) {
   const services = await createSignedInServices({ hasPremium: true });
   const { user } = await renderApp({
@@ -40,7 +42,7 @@ it('quotes a step that passes through someone who is not a figure', async () => 
 it('shows the chain of the selected tie', async () => {
   const { user } = await renderKinship('sarah', 'abraham');
 
-  await user.press(screen.getByRole('tab', { name: 'Half-sister' }));
+  await user.press(screen.getByLabelText('Half-sister'));
 
   expect(screen.getByText('half-sister of')).toBeOnTheScreen();
   expect(listCitedVerses()).toContain('Read Genesis 20:12');
@@ -48,7 +50,7 @@ it('shows the chain of the selected tie', async () => {
 
 it('swaps the two people and returns to the main tie', async () => {
   const { user } = await renderKinship('sarah', 'abraham');
-  await user.press(screen.getByRole('tab', { name: 'Half-sister' }));
+  await user.press(screen.getByLabelText('Half-sister'));
 
   await user.press(getButton('Swap the two people'));
 

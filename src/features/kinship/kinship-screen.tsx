@@ -2,10 +2,11 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { BottomBar } from '@/components/bottom-bar';
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { LockedState } from '@/components/locked-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import type { ScreenProps } from '@/components/screen-props';
@@ -15,7 +16,7 @@ import { useHasPremium } from '@/features/purchase/entitlement-context';
 import { usePremiumGate } from '@/features/purchase/use-premium-gate';
 import { useShowInTree } from '@/features/tree/use-show-in-tree';
 import { playSelectionHaptic } from '@/services/haptics';
-import { colors, layout, spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 
 import { AnswerCard } from './answer-card';
 import { ChainRow } from './chain-row';
@@ -34,14 +35,10 @@ export function KinshipScreen({ route }: ScreenProps<'Kinship'>): ReactElement {
       {hasPremium ? (
         <KinshipResult {...route.params} />
       ) : (
-        <EmptyState
-          icon="lock-closed-outline"
+        <LockedState
           title={t('locked.title')}
           message={t('locked.message')}
-          action={{
-            label: t('locked.action'),
-            onPress: () => runWithPremium({ feature: 'kinship' }),
-          }}
+          onUnlock={() => runWithPremium({ feature: 'kinship' })}
         />
       )}
     </Screen>
@@ -99,13 +96,15 @@ function KinshipResult({ fromFigureId, toFigureId }: KinshipParams): ReactElemen
           </>
         }
         contentContainerStyle={styles.content}
+        // Otherwise the first tap in a figure picker only dismisses the keyboard.
+        keyboardShouldPersistTaps="handled"
         // A swap must not scroll to follow the previous first row.
         maintainVisibleContentPosition={{ disabled: true }}
       />
       {selectedTie && (
-        <View style={styles.footer}>
+        <BottomBar>
           <Button icon="locate-outline" label={t('common:showInTree')} onPress={showChainInTree} />
-        </View>
+        </BottomBar>
       )}
     </>
   );
@@ -113,10 +112,4 @@ function KinshipResult({ fromFigureId, toFigureId }: KinshipParams): ReactElemen
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.xl },
-  footer: {
-    paddingHorizontal: layout.screenPadding,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { Notice } from '@/components/notice';
 import { SectionLabel } from '@/components/section-label';
 import { spacing } from '@/theme';
@@ -24,7 +25,7 @@ export function TieSummary({ ties, selectedTie, onSelect }: TieSummaryProps): Re
     <>
       <SectionLabel>{t('chainTitle', { count: chain.length })}</SectionLabel>
       {ties.length > 1 && (
-        <View role="tablist" style={[styles.tabs, styles.block]}>
+        <ChipGroup role="tablist" style={styles.block}>
           {ties.map((tie) => (
             <Chip
               key={tie.label}
@@ -35,7 +36,7 @@ export function TieSummary({ ties, selectedTie, onSelect }: TieSummaryProps): Re
               onPress={() => onSelect(tie)}
             />
           ))}
-        </View>
+        </ChipGroup>
       )}
       {explanation.length > 0 && (
         <AppText variant="prose" style={styles.block}>
@@ -48,6 +49,5 @@ export function TieSummary({ ties, selectedTie, onSelect }: TieSummaryProps): Re
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   block: { marginBottom: spacing.md },
 });

@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppModal } from '@/components/app-modal';
+import { BottomBar } from '@/components/bottom-bar';
 import { FigureRow } from '@/components/figure-row';
 import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
@@ -11,7 +13,7 @@ import { SearchField } from '@/components/search-field';
 import { chronologicalFigures, isQueryTooShort } from '@/dataset/search-figures';
 import type { Figure } from '@/dataset/types';
 import { FigureList } from '@/features/figure/figure-list';
-import { colors, layout, spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 
 import { SearchResults } from './search-results';
 
@@ -61,14 +63,7 @@ export function FigurePicker({
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      backdropColor={colors.background}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal animationType="slide" title={title} onRequestClose={onClose}>
       {/* A Modal is a separate native window, so it measures its own safe area. */}
       <SafeAreaProvider>
         <Screen>
@@ -93,20 +88,13 @@ export function FigurePicker({
               onClear={() => setQuery('')}
             />
           )}
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {footer !== undefined && <BottomBar>{footer}</BottomBar>}
         </Screen>
       </SafeAreaProvider>
-    </Modal>
+    </AppModal>
   );
 }
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: layout.screenPadding, marginBottom: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: layout.screenPadding,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 });

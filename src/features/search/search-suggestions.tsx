@@ -1,9 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { SectionLabel } from '@/components/section-label';
 import { layout, spacing } from '@/theme';
 
@@ -20,11 +21,11 @@ export function SearchSuggestions({
       {SUGGESTION_KINDS.map((kind) => (
         <Fragment key={kind}>
           <SectionLabel>{t(`${kind}SuggestionsTitle`)}</SectionLabel>
-          <View style={styles.chips}>
+          <ChipGroup>
             {t(`${kind}Suggestions`, { returnObjects: true }).map((query) => (
               <Chip key={query} label={query} variant="neutral" onPress={() => onSelect(query)} />
             ))}
-          </View>
+          </ChipGroup>
         </Fragment>
       ))}
       <AppText variant="caption" color="textMuted" style={styles.hint}>
@@ -36,6 +37,5 @@ export function SearchSuggestions({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.screenPadding },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   hint: { marginVertical: spacing.xl },
 });

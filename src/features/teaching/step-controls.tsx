@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
+import { ProgressBar } from '@/components/progress-bar';
 import { colors, radii, spacing, withOpacity } from '@/theme';
 
 import type { Steps } from './use-steps';
@@ -37,9 +38,7 @@ export function StepControls({ steps }: { steps: Steps }): ReactElement {
             <View key={dotIndex} style={[styles.dot, dotIndex === index && styles.currentDot]} />
           ))
         ) : (
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: `${(position / count) * 100}%` }]} />
-          </View>
+          <ProgressBar fraction={position / count} height={6} style={styles.bar} />
         )}
       </View>
       <IconButton
@@ -62,6 +61,5 @@ const styles = StyleSheet.create({
   progress: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: INACTIVE_COLOR },
   currentDot: { width: 24, flexShrink: 1, backgroundColor: colors.accent },
-  track: { flex: 1, maxWidth: 320, borderRadius: radii.full, backgroundColor: INACTIVE_COLOR },
-  fill: { height: 6, minWidth: 6, borderRadius: radii.full, backgroundColor: colors.accent },
+  bar: { flex: 1, maxWidth: 320 },
 });

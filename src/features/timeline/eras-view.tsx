@@ -1,16 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { JumpBar } from '@/components/jump-bar';
+import { useFontScale } from '@/components/use-font-scale';
 import { useOpenFigure } from '@/features/figure/use-open-figure';
 import { playSelectionHaptic } from '@/services/haptics';
 import { colors } from '@/theme';
 
-import { EraChips } from './era-chips';
 import { layOutEras } from './era-layout';
 import { EraPanel } from './era-panel';
 
-const MAX_FONT_SCALE = 2;
 /** An era counts as in view once its left edge is this close to the screen's left edge. */
 const ERA_ACTIVATION_DISTANCE = 140;
 
@@ -20,7 +20,7 @@ export function ErasView(): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const openFigure = useOpenFigure();
   const isMotionReduced = useReducedMotion();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const scale = useFontScale();
 
   const getEraOffset = (index: number): number =>
     eraLayouts.slice(0, index).reduce((sum, { width }) => sum + width * scale, 0);
@@ -39,7 +39,11 @@ export function ErasView(): ReactElement {
 
   return (
     <>
-      <EraChips selectedIndex={visibleEraIndex} onSelect={jumpToEra} />
+      <JumpBar
+        labels={eraLayouts.map(({ era }) => era.name)}
+        selectedIndex={visibleEraIndex}
+        onSelect={jumpToEra}
+      />
       <ScrollView
         ref={scrollViewRef}
         horizontal

@@ -77,6 +77,7 @@ export function LifeRow({ life, emphasis, markedYear, onPress }: LifeRowProps): 
         variant="name"
         color={emphasis === 'selected' ? 'accent' : 'textPrimary'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
         style={styles.name}
       >

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
-import { EmptyState } from '@/components/empty-state';
+import { LockedState } from '@/components/locked-state';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Sheet } from '@/components/sheet';
@@ -60,15 +60,11 @@ function LockedTimeline(): ReactElement {
   return (
     <>
       <TabHeader title={t('title')} />
-      <EmptyState
+      <LockedState
         icon="hourglass-outline"
         title={t('locked.title')}
         message={t('locked.message')}
-        action={{
-          label: t('locked.action'),
-          icon: 'lock-open-outline',
-          onPress: () => runWithPremium({ feature: 'timeline' }),
-        }}
+        onUnlock={() => runWithPremium({ feature: 'timeline' })}
       />
     </>
   );

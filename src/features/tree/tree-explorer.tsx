@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,7 +59,8 @@ export function TreeExplorer({
     size,
     boundingNodes,
   );
-  const openFigure = useOpenFigureOnce();
+  const openFigure = useOpenFigure();
+  const openFigureById = useCallback((id: string) => openFigure(getFigure(id)), [openFigure]);
   const isFigureLocked = useIsFigureLocked();
 
   const path = highlight?.kind === 'path' ? highlight.path : null;
@@ -110,8 +110,8 @@ export function TreeExplorer({
         initialViewport={initialViewport}
         size={size}
         boundingNodes={boundingNodes}
-        onOpenFigure={openFigure}
-      />
+        onOpenFigure={openFigureById}
+      />{' '}
       <EdgeFades />
       <View style={styles.topControls}>
         <EraPicker
@@ -156,18 +156,6 @@ function getSubjectNodes(
   if (highlight?.kind === 'path') return highlight.path.figureIds.map(getNode);
   if (highlight?.kind === 'figure') return [getNode(highlight.figureId)];
   return filteredGraph ? getNodes(filteredGraph.matchingFigureIds) : [];
-}
-
-/** Ignores the second tap of a double tap, which would open the figure again. */
-function useOpenFigureOnce(): (figureId: string) => void {
-  const navigation = useNavigation();
-  const openFigure = useOpenFigure();
-  return useCallback(
-    (figureId) => {
-      if (navigation.isFocused()) openFigure(getFigure(figureId));
-    },
-    [navigation, openFigure],
-  );
 }
 
 const overlay = {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import type { VerseRef } from '@/dataset/types';
 import { formatVerseRef } from '@/dataset/verse-ref';
-import { spacing } from '@/theme';
 
 import { PassageSheet } from './passage-sheet';
 
@@ -40,15 +40,14 @@ interface VerseChipListProps {
 
 export function VerseChipList({ verseRefs, hasIcon, style }: VerseChipListProps): ReactElement {
   return (
-    <View style={[styles.list, style]}>
+    <ChipGroup style={style}>
       {verseRefs.map((verseRef) => (
         <VerseChip key={formatVerseRef(verseRef)} verseRef={verseRef} hasIcon={hasIcon} />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
-  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -17,7 +17,7 @@ import { LegendSheet } from './legend-sheet';
 
 interface BottomControlsProps {
   onHighlight: (highlight: Highlight) => void;
-  onOpenFigure: (figureId: string) => void;
+  onOpenFigure: (figure: Figure) => void;
 }
 
 /** The legend, Line to Jesus, and the list through which a screen reader reaches any figure. */
@@ -33,7 +33,7 @@ export function BottomControls({ onHighlight, onOpenFigure }: BottomControlsProp
 
   const openFigure = (figure: Figure): void => {
     closeModal();
-    onOpenFigure(figure.id);
+    onOpenFigure(figure);
   };
 
   return (

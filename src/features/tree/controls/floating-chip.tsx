@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
@@ -15,7 +15,7 @@ interface FloatingChipProps extends TouchableProps {
   isActive?: boolean;
 }
 
-/** An opaque, outlined chip that stays legible over nodes. */
+/** Opaque to its edges: Android passes a touch on a transparent margin to the canvas's gestures. */
 export function FloatingChip({
   label,
   icon,
@@ -24,22 +24,24 @@ export function FloatingChip({
   ...touchableProps
 }: FloatingChipProps): ReactElement {
   return (
-    <Touchable aria-label={label} style={styles.touchTarget} {...touchableProps}>
-      <View style={[floatingStyles.control, styles.pill, isActive && styles.activePill]}>
-        <Icon name={icon} size={14} color="accent" />
-        <AppText variant="captionStrong" numberOfLines={2} style={styles.label}>
-          {label}
-        </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={14} color="textSecondary" />}
-      </View>
+    <Touchable
+      aria-label={label}
+      style={[floatingStyles.control, styles.pill, isActive && styles.activePill]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={14} color="accent" />
+      <AppText variant="captionStrong" numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color="textSecondary" />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: layout.minTouchSize, flexShrink: 1, justifyContent: 'center' },
   pill: {
-    minHeight: 34,
+    minHeight: layout.minTouchSize,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
+import { ProgressBar } from '@/components/progress-bar';
 import { useAnnouncement } from '@/components/use-announcement';
 import { VerseChip } from '@/features/verse/verse-chip';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -56,9 +57,7 @@ export function PathCard({
           onPress={onClose}
         />
       </View>
-      <View style={styles.progressTrack}>
-        <View style={[styles.progress, { width: `${(100 * stepNumber) / stepCount}%` }]} />
-      </View>
+      <ProgressBar fraction={stepNumber / stepCount} height={3} style={styles.progress} />
       <ScrollView alwaysBounceVertical={false}>
         <View style={styles.body}>
           <AppText variant="name" align="center">
@@ -114,12 +113,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1, paddingVertical: spacing.xs },
-  progressTrack: {
-    marginHorizontal: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.border,
-  },
-  progress: { height: 3, borderRadius: radii.full, backgroundColor: colors.accent },
+  progress: { marginHorizontal: spacing.lg },
   body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   stepControls: {
     marginTop: spacing.xs,

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { hasNamesake } from '@/dataset/dataset';
 import type { Figure } from '@/dataset/types';
-import { colors, fonts } from '@/theme';
+import { colors, fonts, padOverhang } from '@/theme';
 
 import { treeLayout } from '../tree-layout';
 
@@ -37,7 +37,7 @@ export const NodeLabel = memo(function NodeLabel({
         numberOfLines={1}
         style={[styles.name, isSmall && styles.smallName, isLocked && styles.lockedText]}
       >
-        {figure.name}
+        {padOverhang(figure.name)}
       </Text>
       {(isNamesake || !isLocked) && (
         <Text

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { getFigure } from '@/dataset/dataset';
 import type { LayoutNode } from '@/dataset/layout-types';
-import { colors, fonts, spacing } from '@/theme';
+import { colors, fonts, padOverhang, spacing } from '@/theme';
 import { nodeStyles } from '@/theme/node-styles';
 
 import { treeLayout } from '../tree-layout';
@@ -69,7 +69,7 @@ export const OverviewLayer = memo(function OverviewLayer({
           >
             <View style={[styles.pill, { borderColor: color }]}>
               <Text allowFontScaling={false} style={styles.name}>
-                {name}
+                {padOverhang(name)}
               </Text>
             </View>
           </Animated.View>

@@ -1,45 +1,49 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { Chip } from '@/components/chip';
-import { dataset } from '@/dataset/dataset';
 import { layout, spacing } from '@/theme';
 
-/** Leaves the end of the previous chip visible. */
-const SELECTED_CHIP_INSET = 56;
+import { Chip } from './chip';
 
-interface EraChipsProps {
+/** How much of the previous chip stays visible beside the selected one. */
+const LEADING_OFFSET = 64;
+
+interface JumpBarProps {
+  labels: string[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-export function EraChips({ selectedIndex, onSelect }: EraChipsProps): ReactElement {
+/** A row of chips that scrolls to keep the selected one in view. */
+export function JumpBar({ labels, selectedIndex, onSelect }: JumpBarProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const chipOffsets = useRef<number[]>([]);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    const x = Math.max(0, (chipOffsets.current[selectedIndex] ?? 0) - SELECTED_CHIP_INSET);
-    scrollViewRef.current?.scrollTo({ x });
-  }, [selectedIndex]);
+    const x = Math.max(0, (chipOffsets.current[selectedIndex] ?? 0) - LEADING_OFFSET);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedIndex, isMotionReduced]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      showsHorizontalScrollIndicator={false}
       role="tablist"
+      showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {dataset.eras.map((era, index) => (
+      {labels.map((label, index) => (
         <Chip
-          key={era.id}
-          label={era.name}
+          key={label}
           role="tab"
           aria-selected={index === selectedIndex}
+          label={label}
           variant={index === selectedIndex ? 'selected' : 'neutral'}
-          onLayout={(event) => {
-            chipOffsets.current[index] = event.nativeEvent.layout.x;
+          onLayout={({ nativeEvent }) => {
+            chipOffsets.current[index] = nativeEvent.layout.x;
           }}
           onPress={() => onSelect(index)}
         />
