@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
@@ -91,7 +92,7 @@ function DevStoreSheet({ billing, onClose }: DevStoreSheetProps): ReactElement {
         <AppText color="textSecondary">
           Choose how the next purchase ends. Nothing is charged.
         </AppText>
-        <View role="radiogroup" style={styles.behaviors}>
+        <ChipGroup role="radiogroup">
           {BEHAVIORS.map(({ behavior, label }) => (
             <Chip
               key={behavior}
@@ -102,7 +103,7 @@ function DevStoreSheet({ billing, onClose }: DevStoreSheetProps): ReactElement {
               onPress={() => selectBehavior(behavior)}
             />
           ))}
-        </View>
+        </ChipGroup>
         {refund.isError && <Notice severity="error" message={refund.error.message} />}
         <Button
           label="Refund purchase"
@@ -120,5 +121,4 @@ const styles = StyleSheet.create({
   leftHandle: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   rightHandle: { position: 'absolute', top: spacing.sm, right: spacing.xs },
   content: { gap: spacing.md },
-  behaviors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -35,7 +35,7 @@ export async function pressButton(
 }
 
 export async function selectTab(name: string): Promise<void> {
-  const tab = await screen.findByRole('tab', { name });
+  const tab = await screen.findByText(name);
   await act(async () => fireEvent.press(tab));
 }
 

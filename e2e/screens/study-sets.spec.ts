@@ -34,7 +34,7 @@ test('study sets before the first pull', async ({ page }) => {
   await captureScreen(page, 'sets-syncing');
 
   failPulls();
-  await expect(getVisibleText(page, 'Your study sets haven’t synced yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Your sets haven’t synced yet')).toBeVisible();
   await captureScreen(page, 'sets-first-sync-failed');
 });
 

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useAnnouncement } from '@/components/use-announcement';
 import { toApiError } from '@/services/api/api-error';
+import { colors, textStyles } from '@/theme';
 
 import { CodeInput } from './code-input';
 import { SignInErrorNotice } from './sign-in-error-notice';
@@ -73,7 +74,7 @@ export function CodeStep({ email, onChangeEmail, onComplete }: CodeStepProps): R
       message={
         <>
           {`${t('signIn.codeMessage')}\n`}
-          <AppText variant="bodyStrong">{email}</AppText>
+          <Text style={styles.email}>{email}</Text>
         </>
       }
     >
@@ -116,5 +117,6 @@ export function CodeStep({ email, onChangeEmail, onComplete }: CodeStepProps): R
 }
 
 const styles = StyleSheet.create({
+  email: { color: colors.textPrimary, fontFamily: textStyles.bodyStrong.fontFamily },
   countdown: { paddingVertical: 10, fontVariant: ['tabular-nums'] },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { cardStyles } from '@/components/card-styles';
 import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
 import { Timestamp } from '@/features/study/shared/timestamp';
@@ -53,7 +54,7 @@ export function ConflictVersionCard({
       >
         {version.body}
       </AppText>
-      <View style={styles.actions}>
+      <ChipGroup>
         {hasPremium && (
           <>
             <Chip icon="arrow-undo-outline" label={t('versions.restore')} onPress={onRestore} />
@@ -71,7 +72,7 @@ export function ConflictVersionCard({
             onPress={() => setIsCollapsed(false)}
           />
         )}
-      </View>
+      </ChipGroup>
       {isConfirmingDismissal && (
         <ConfirmDialog
           isDestructive
@@ -94,5 +95,4 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.surfaceLow,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { LoadingState } from '@/components/loading-state';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
-import { LockedState } from '@/features/study/shared/locked-state';
+import { LockedFeatureState } from '@/features/study/shared/locked-feature-state';
 import { useSyncActions, useSyncStatus } from '@/features/sync/use-sync-status';
 import { useErrorMessage } from '@/services/api/use-error-message';
 
@@ -18,7 +18,7 @@ export function NoNotesState(): ReactElement {
   const { syncNow } = useSyncActions();
   const getErrorMessage = useErrorMessage();
 
-  if (!hasPremium) return <LockedState feature="notes" />;
+  if (!hasPremium) return <LockedFeatureState feature="notes" />;
   if (hasPulled) {
     return (
       <EmptyState

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
@@ -25,10 +25,7 @@ export function NoteFigureField({
   const { t } = useTranslation('notes');
   const { value: figureId, onChange } = useController({ control, name: 'figureId' }).field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = (): void => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
+  const openPicker = (): void => setIsPickerOpen(true);
 
   if (isReadOnly) {
     return figureId === null ? null : (

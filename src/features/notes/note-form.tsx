@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -66,11 +66,6 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
     else void form.handleSubmit(saveAndClose)();
   };
 
-  const requestDeletion = (): void => {
-    Keyboard.dismiss();
-    setDeletionStep('confirming');
-  };
-
   const confirmDeletion = (): void => {
     setDeletionStep('deleting');
     void runAction({
@@ -124,7 +119,7 @@ export function NoteForm({ noteId, initialFigureId, draft }: NoteFormProps): Rea
           )}
           <NoteToolbar
             formState={formState}
-            onDelete={note && !isReadOnly ? requestDeletion : undefined}
+            onDelete={note && !isReadOnly ? () => setDeletionStep('confirming') : undefined}
           />
         </View>
       )}

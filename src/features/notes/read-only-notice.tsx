@@ -6,13 +6,13 @@ import { Notice } from '@/components/notice';
 import { usePremiumGate } from '@/features/purchase/use-premium-gate';
 
 export function ReadOnlyNotice(): ReactElement {
-  const { t } = useTranslation(['notes', 'study']);
+  const { t } = useTranslation(['notes', 'common']);
   const runWithPremium = usePremiumGate();
   return (
     <Notice icon="lock-closed-outline" title={t('readOnly.title')} message={t('readOnly.message')}>
       <Chip
         variant="selected"
-        label={t('study:locked.unlock')}
+        label={t('common:unlock')}
         onPress={() => runWithPremium({ feature: 'notes' })}
       />
     </Notice>

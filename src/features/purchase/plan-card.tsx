@@ -18,7 +18,7 @@ import { usePurchaseFlow } from './use-purchase-flow';
 
 /** The account's Scholar status, with the actions to buy and restore. */
 export function PlanCard(): ReactElement {
-  const { t } = useTranslation('purchase');
+  const { t } = useTranslation(['purchase', 'common']);
   const runWithPremium = usePremiumGate();
   const flow = usePurchaseFlow();
   const hasPremium = useHasPremium();
@@ -55,7 +55,10 @@ export function PlanCard(): ReactElement {
       )}
       {!hasPremium && !isConfirming && (
         <View style={styles.actions}>
-          <Button label={t('plan.unlock')} onPress={() => runWithPremium({ feature: 'figures' })} />
+          <Button
+            label={t('common:unlock')}
+            onPress={() => runWithPremium({ feature: 'figures' })}
+          />
           <Button
             label={t('restore')}
             variant="text"

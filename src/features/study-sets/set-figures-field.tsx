@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 
 import { AppText } from '@/components/app-text';
@@ -62,11 +62,6 @@ export function SetFiguresField({ control, header }: SetFiguresFieldProps): Reac
     [figureIds, onChange, t],
   );
 
-  const openPicker = (): void => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
-
   return (
     <>
       <DraggableFlatList
@@ -105,7 +100,7 @@ export function SetFiguresField({ control, header }: SetFiguresFieldProps): Reac
             variant="outline"
             icon="person-add-outline"
             label={t('editor.addFigures')}
-            onPress={openPicker}
+            onPress={() => setIsPickerOpen(true)}
           />
         }
       />

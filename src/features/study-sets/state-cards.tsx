@@ -10,20 +10,20 @@ import type { IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { LoadingState } from '@/components/loading-state';
 import { usePremiumGate } from '@/features/purchase/use-premium-gate';
-import { SignInButton } from '@/features/study/shared/locked-state';
+import { SignInButton } from '@/features/study/shared/locked-feature-state';
 import { useSyncActions, useSyncStatus } from '@/features/sync/use-sync-status';
 import { useErrorMessage } from '@/services/api/use-error-message';
 import { colors, radii, spacing } from '@/theme';
 
 export function LockedSetsCard(): ReactElement {
-  const { t } = useTranslation(['studySets', 'study']);
+  const { t } = useTranslation(['studySets', 'common']);
   const runWithPremium = usePremiumGate();
   return (
     <StateCard
       icon="easel-outline"
       title={t('locked.title')}
       message={t('locked.message')}
-      actionLabel={t('study:locked.unlock')}
+      actionLabel={t('common:unlock')}
       onAction={() => runWithPremium({ feature: 'studySets' })}
     >
       <SignInButton />

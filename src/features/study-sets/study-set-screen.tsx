@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -60,12 +59,7 @@ function StarterLesson({ lessonId }: { lessonId: string }): ReactElement {
       lesson={lesson}
       kindLabel={t('detail.starterLesson')}
       headerActions={
-        <Chip
-          icon="copy-outline"
-          label={t('detail.copy')}
-          style={styles.headerChip}
-          onPress={() => copyStudySet(lesson)}
-        />
+        <Chip icon="copy-outline" label={t('detail.copy')} onPress={() => copyStudySet(lesson)} />
       }
     />
   );
@@ -133,7 +127,6 @@ function OwnStudySet({ setId }: { setId: string }): ReactElement {
             <Chip
               icon="create-outline"
               label={t('detail.edit')}
-              style={styles.headerChip}
               onPress={() => navigation.navigate('StudySetEditor', { setId })}
             />
           </>
@@ -167,6 +160,3 @@ function DeletedSetScreen(): ReactElement {
     </FallbackScreen>
   );
 }
-
-// At large text sizes the label wraps, so that the header fits the screen.
-const styles = StyleSheet.create({ headerChip: { flexShrink: 1 } });

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 
-import { LockedState } from './locked-state';
+import { LockedFeatureState } from './locked-feature-state';
 import { UnloadedState } from './storage-states';
 
 /** A closable screen that displays a state, such as locked or loading, instead of its content. */
@@ -16,10 +16,10 @@ export function FallbackScreen({ children }: { children: ReactNode }): ReactElem
   );
 }
 
-export function LockedScreen(props: ComponentProps<typeof LockedState>): ReactElement {
+export function LockedScreen(props: ComponentProps<typeof LockedFeatureState>): ReactElement {
   return (
     <FallbackScreen>
-      <LockedState {...props} />
+      <LockedFeatureState {...props} />
     </FallbackScreen>
   );
 }

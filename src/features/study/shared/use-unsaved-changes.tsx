@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import type { Draft } from '@/features/sync/use-draft';
@@ -44,12 +43,8 @@ export function useUnsavedChanges<Input>({
   }, [unsavedInput, saveDraft, clearDraft]);
 
   usePreventRemove(canSave && unsavedInput !== null, ({ data: { action } }) => {
-    if (isClosingRef.current) {
-      navigation.dispatch(action);
-    } else {
-      Keyboard.dismiss();
-      setBlockedAction(action);
-    }
+    if (isClosingRef.current) navigation.dispatch(action);
+    else setBlockedAction(action);
   });
 
   const closeEditor = async (action: NavigationAction): Promise<void> => {

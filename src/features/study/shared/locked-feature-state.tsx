@@ -3,23 +3,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { LockedState } from '@/components/locked-state';
 import { useSession } from '@/features/account/session-context';
 import { usePremiumGate } from '@/features/purchase/use-premium-gate';
 
 const FEATURE_ICONS = { notes: 'create-outline', studySets: 'easel-outline' } as const;
 
 /** Describes `feature` to a user who is signed out or has no entitlement. */
-export function LockedState({ feature }: { feature: keyof typeof FEATURE_ICONS }): ReactElement {
-  const { t } = useTranslation(['study', 'notes', 'studySets']);
+export function LockedFeatureState({
+  feature,
+}: {
+  feature: keyof typeof FEATURE_ICONS;
+}): ReactElement {
+  const { t } = useTranslation(['notes', 'studySets']);
   const runWithPremium = usePremiumGate();
   return (
     <>
-      <EmptyState
+      <LockedState
         icon={FEATURE_ICONS[feature]}
         title={t(`${feature}:locked.title`)}
         message={t(`${feature}:locked.message`)}
-        action={{ label: t('locked.unlock'), onPress: () => runWithPremium({ feature }) }}
+        onUnlock={() => runWithPremium({ feature })}
       />
       <SignInButton />
     </>
