@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,10 +13,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A `Pressable` with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no accessibility trait for a tab, so VoiceOver would announce no role.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

@@ -35,6 +35,11 @@ export function findFigure(id: string): Figure | undefined {
   return figuresById.get(id);
 }
 
+/** Skips the ids that this dataset version does not contain. */
+export function getKnownFigures(figureIds: string[]): Figure[] {
+  return figureIds.flatMap((id) => findFigure(id) ?? []);
+}
+
 export function getRelationship(id: string): Relationship {
   return getRequired(relationshipsById, 'relationship', id);
 }

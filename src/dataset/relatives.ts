@@ -11,35 +11,44 @@ import {
 
 type RolesBySex = Record<Sex, string>;
 
-function bySex<const Male, const Female>(
+function createRoles<const Male, const Female>(
   male: Male,
   female: Female,
 ): { male: Male; female: Female } {
   return { male, female };
 }
 
-function forBothSexes<const Role>(role: Role): { male: Role; female: Role } {
-  return bySex(role, role);
+function createSharedRole<const Role>(role: Role): { male: Role; female: Role } {
+  return createRoles(role, role);
 }
 
 /** The roles of `fromId` and `toId`, by the relationship's qualifier or, without one, its type. */
 const ROLES = {
-  parent_child: [bySex('father', 'mother'), bySex('son', 'daughter')],
-  legal: [bySex('legalFather', 'legalMother'), bySex('legalSon', 'legalDaughter')],
-  adoptive: [bySex('adoptiveFather', 'adoptiveMother'), bySex('adoptedSon', 'adoptedDaughter')],
-  spouse: [bySex('husband', 'wife'), bySex('husband', 'wife')],
-  sibling: [bySex('brother', 'sister'), bySex('brother', 'sister')],
-  half: [bySex('halfBrother', 'halfSister'), bySex('halfBrother', 'halfSister')],
-  in_law: [forBothSexes('inLaw'), forBothSexes('inLaw')],
-  parent_in_law: [bySex('fatherInLaw', 'motherInLaw'), bySex('sonInLaw', 'daughterInLaw')],
-  sibling_in_law: [bySex('brotherInLaw', 'sisterInLaw'), bySex('brotherInLaw', 'sisterInLaw')],
-  teacher_disciple: [forBothSexes('teacher'), forBothSexes('disciple')],
-  forerunner: [forBothSexes('forerunner'), forBothSexes('successor')],
-  prepared_the_way: [forBothSexes('preparedTheWay'), forBothSexes('wayPreparedFor')],
-  successor: [forBothSexes('predecessor'), forBothSexes('successor')],
-  pattern: [forBothSexes('pattern'), forBothSexes('patternFulfilled')],
-  sign: [forBothSexes('sign'), forBothSexes('signFulfilled')],
-  companion: [forBothSexes('companion'), forBothSexes('companion')],
+  parent_child: [createRoles('father', 'mother'), createRoles('son', 'daughter')],
+  legal: [createRoles('legalFather', 'legalMother'), createRoles('legalSon', 'legalDaughter')],
+  adoptive: [
+    createRoles('adoptiveFather', 'adoptiveMother'),
+    createRoles('adoptedSon', 'adoptedDaughter'),
+  ],
+  spouse: [createRoles('husband', 'wife'), createRoles('husband', 'wife')],
+  sibling: [createRoles('brother', 'sister'), createRoles('brother', 'sister')],
+  half: [createRoles('halfBrother', 'halfSister'), createRoles('halfBrother', 'halfSister')],
+  in_law: [createSharedRole('inLaw'), createSharedRole('inLaw')],
+  parent_in_law: [
+    createRoles('fatherInLaw', 'motherInLaw'),
+    createRoles('sonInLaw', 'daughterInLaw'),
+  ],
+  sibling_in_law: [
+    createRoles('brotherInLaw', 'sisterInLaw'),
+    createRoles('brotherInLaw', 'sisterInLaw'),
+  ],
+  teacher_disciple: [createSharedRole('teacher'), createSharedRole('disciple')],
+  forerunner: [createSharedRole('forerunner'), createSharedRole('successor')],
+  prepared_the_way: [createSharedRole('preparedTheWay'), createSharedRole('wayPreparedFor')],
+  successor: [createSharedRole('predecessor'), createSharedRole('successor')],
+  pattern: [createSharedRole('pattern'), createSharedRole('patternFulfilled')],
+  sign: [createSharedRole('sign'), createSharedRole('signFulfilled')],
+  companion: [createSharedRole('companion'), createSharedRole('companion')],
 } as const satisfies Record<RelationshipType | RelationshipQualifier, [RolesBySex, RolesBySex]>;
 
 export type RelativeRole = (typeof ROLES)[keyof typeof ROLES][number][Sex];

@@ -1,7 +1,6 @@
-import { hasNamesake } from '@/dataset/dataset';
+import { hasNamesake, getKnownFigures } from '@/dataset/dataset';
 import type { Figure } from '@/dataset/types';
 import { formatVerseRef } from '@/dataset/verse-ref';
-import { getKnownFigures } from '@/features/study-sets/known-figures';
 import { i18n } from '@/i18n';
 import { formatMeaning } from '@/i18n/format-meaning';
 

@@ -21,7 +21,7 @@ export function FilterButton({ filters, onApply }: FilterButtonProps): ReactElem
   const hasPremium = useHasPremium();
   const runWithPremium = usePremiumGate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // A refund closes the sheet for good, so that a later purchase does not reopen it.
+  // A refund resets `isSheetOpen`, so that a later purchase does not reopen the sheet.
   if (isSheetOpen && !hasPremium) setIsSheetOpen(false);
   const isActive = hasActiveFilters(filters);
 

@@ -11,14 +11,13 @@ import { RowSeparator } from '@/components/row-separator';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Touchable } from '@/components/touchable';
-import { findFigure } from '@/dataset/dataset';
+import { findFigure, getKnownFigures } from '@/dataset/dataset';
 import { usePdfExport } from '@/features/export/use-pdf-export';
 import { useOpenFigure } from '@/features/figure/use-open-figure';
 import { ActionBar } from '@/features/study/shared/action-bar';
 import type { StudySetFields } from '@/features/sync/study-data-rules';
 import { layout, spacing } from '@/theme';
 
-import { getKnownFigures } from './known-figures';
 import { OfflineStatus } from './offline-status';
 import { SetFigureSummary } from './set-figure-summary';
 

@@ -1,6 +1,5 @@
+import { getKnownFigures } from '@/dataset/dataset';
 import { usePrefetchPassages } from '@/features/verse/use-passage';
-
-import { getKnownFigures } from './known-figures';
 
 /** Returns a function that caches the figures' passages and resolves to whether it got all. */
 export function useLessonPrefetch(): (figureIds: string[]) => Promise<boolean> {

@@ -10,7 +10,10 @@ import { createSignedInServices, type AccountTestServices } from '../../../test/
 
 jest.useFakeTimers();
 
-async function present(figureIds = ['naomi', 'ruth', 'boaz'], givenServices?: AccountTestServices) {
+async function renderPresentation(
+  figureIds = ['naomi', 'ruth', 'boaz'],
+  givenServices?: AccountTestServices,
+) {
   const services = givenServices ?? (await createSignedInServices({ hasPremium: true }));
   await renderApp({
     services,
@@ -22,7 +25,7 @@ async function present(figureIds = ['naomi', 'ruth', 'boaz'], givenServices?: Ac
 async function presentOffline(figureIds: string[]) {
   const services = await createSignedInServices({ hasPremium: true });
   services.network.setOnline(false);
-  return present(figureIds, services);
+  return renderPresentation(figureIds, services);
 }
 
 function getButton(name: string) {
@@ -42,7 +45,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('a slide', () => {
   it('displays the name, spelling, meaning, role and key verse', async () => {
-    await present(['ruth']);
+    await renderPresentation(['ruth']);
 
     expect(await screen.findByText('WEB text of RUT 1:16.')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Ruth' })).toBeOnTheScreen();
@@ -60,7 +63,7 @@ describe('a slide', () => {
     const services = await createSignedInServices({ hasPremium: true });
     new FakeSyncServer(services.network).putNote({ body: 'Private remark', figureId: 'ruth' });
 
-    await present(['ruth'], services);
+    await renderPresentation(['ruth'], services);
     await screen.findByText('WEB text of RUT 1:16.');
 
     expect(screen.queryByText(/Private remark/)).toBeNull();
@@ -85,7 +88,7 @@ describe('a slide', () => {
   it('loads a refused verse on retry', async () => {
     const services = await createSignedInServices({ hasPremium: true });
     services.network.addRoute('GET', '/verses', () => ({ status: 503 }));
-    await present(['ruth'], services);
+    await renderPresentation(['ruth'], services);
     await screen.findByText('Verse text unavailable offline');
     addFakeVerseRoutes(services.network);
 
@@ -95,7 +98,7 @@ describe('a slide', () => {
   });
 
   it('displays the verse of a later step after the connection is lost', async () => {
-    const { network } = await present();
+    const { network } = await renderPresentation();
     await screen.findByText(/^WEB text of/);
     await act(async () => network.setOnline(false));
 
@@ -107,7 +110,7 @@ describe('a slide', () => {
 
 describe('stepping', () => {
   it('moves forward and back in the order of the set', async () => {
-    await present();
+    await renderPresentation();
 
     await pressButton('Next figure');
     await pressButton('Next figure');
@@ -118,7 +121,7 @@ describe('stepping', () => {
   });
 
   it('highlights the current figure in the tree', async () => {
-    await present();
+    await renderPresentation();
 
     await pressButton('Next figure');
 
@@ -128,7 +131,7 @@ describe('stepping', () => {
   });
 
   it('disables the arrow past each end', async () => {
-    await present(['ruth', 'boaz']);
+    await renderPresentation(['ruth', 'boaz']);
     expect(getButton('Previous figure')).toBeDisabled();
 
     await pressButton('Next figure');
@@ -137,7 +140,7 @@ describe('stepping', () => {
   });
 
   it('announces each step to a screen reader', async () => {
-    await present();
+    await renderPresentation();
 
     await pressButton('Next figure');
 
@@ -145,13 +148,13 @@ describe('stepping', () => {
   });
 
   it('has no arrows for 1 figure', async () => {
-    await present(['ruth']);
+    await renderPresentation(['ruth']);
 
     expect(screen.queryByRole('button', { name: 'Next figure' })).toBeNull();
   });
 
   it('reports the position among 60 figures', async () => {
-    await present(lineageFigureIds.slice(0, 60));
+    await renderPresentation(lineageFigureIds.slice(0, 60));
 
     await pressButton('Next figure');
 
@@ -159,14 +162,14 @@ describe('stepping', () => {
   });
 
   it('skips an unknown figure id', async () => {
-    await present(['removed-figure', 'ruth', 'boaz']);
+    await renderPresentation(['removed-figure', 'ruth', 'boaz']);
 
     expect(screen.getByRole('heading', { name: 'Ruth' })).toBeOnTheScreen();
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ text: '1 of 2' });
   });
 
   it('explains a set without a known figure', async () => {
-    await present(['removed-figure']);
+    await renderPresentation(['removed-figure']);
 
     expect(screen.getByText('No one to present')).toBeOnTheScreen();
   });
@@ -174,14 +177,14 @@ describe('stepping', () => {
 
 describe('the display', () => {
   it('is in presentation mode with the status bar hidden', async () => {
-    const { presentationDisplay } = await present();
+    const { presentationDisplay } = await renderPresentation();
 
     expect(presentationDisplay.isPresenting).toBe(true);
     expect(screen.UNSAFE_getByType(StatusBar).props.hidden).toBe(true);
   });
 
   it('is restored by the close button', async () => {
-    const services = await present();
+    const services = await renderPresentation();
 
     await pressButton('Close Teaching Mode');
 
@@ -190,7 +193,7 @@ describe('the display', () => {
 
   it('is restored by Android back', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    const services = await present();
+    const services = await renderPresentation();
     const handleBack = addListener.mock.lastCall?.[1];
 
     await act(async () => handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
@@ -199,7 +202,7 @@ describe('the display', () => {
   });
 
   it('is restored by the VoiceOver escape gesture', async () => {
-    const services = await present();
+    const services = await renderPresentation();
 
     await act(async () => fireEvent(screen.getByTestId('presentation'), 'accessibilityEscape'));
 
@@ -207,7 +210,7 @@ describe('the display', () => {
   });
 
   it('is restored when the app unmounts', async () => {
-    const { presentationDisplay } = await present();
+    const { presentationDisplay } = await renderPresentation();
 
     screen.unmount();
 
@@ -215,7 +218,7 @@ describe('the display', () => {
   });
 
   it('is restored, with the reason, when the purchase is refunded', async () => {
-    const services = await present();
+    const services = await renderPresentation();
 
     services.account.entitlementStatus = 'refunded';
     await act(async () => {

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import type { ScreenProps } from '@/components/screen-props';
 import { useToast } from '@/components/toast';
+import { getKnownFigures } from '@/dataset/dataset';
 import { useHasPremium } from '@/features/purchase/entitlement-context';
-import { getKnownFigures } from '@/features/study-sets/known-figures';
 import { usePrefetchPassages } from '@/features/verse/use-passage';
 
 import { Presentation } from './presentation';

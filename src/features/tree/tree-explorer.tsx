@@ -175,5 +175,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
 
-  bottomControls: { ...overlay, bottom: spacing.md, maxHeight: '60%', alignItems: 'center' },
+  bottomControls: {
+    ...overlay,
+    bottom: spacing.md,
+    maxHeight: '60%',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });
