@@ -1,13 +1,20 @@
 import { spawnSync } from 'node:child_process';
 
+interface CommandOptions {
+  cwd?: string;
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+}
+
 /** Runs a command with inherited output, and exits this process when it fails. */
 export function runCommand(
   command: string,
   args: string[],
-  env: Record<string, string> = {},
+  { cwd, env }: CommandOptions = {},
 ): void {
   const { status, error } = spawnSync(command, args, {
     stdio: 'inherit',
+    cwd,
     env: { ...process.env, ...env },
   });
   if (error)

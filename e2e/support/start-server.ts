@@ -7,9 +7,11 @@ databaseUrl.pathname = '/bible_family_tree_e2e';
 
 runCommand('tsx', ['scripts/translations/convert.ts']);
 runCommand('go', ['-C', 'server', 'run', './dev'], {
-  DATABASE_URL: databaseUrl.href,
-  REDIS_URL: process.env.TEST_REDIS_URL ?? 'redis://127.0.0.1:6379',
-  REDIS_KEY_PREFIX: 'e2e:',
-  HTTP_ADDRESS: new URL(SERVER_URL).host,
-  LOG_LEVEL: 'warn',
+  env: {
+    DATABASE_URL: databaseUrl.href,
+    REDIS_URL: process.env.TEST_REDIS_URL ?? 'redis://127.0.0.1:6379',
+    REDIS_KEY_PREFIX: 'e2e:',
+    HTTP_ADDRESS: new URL(SERVER_URL).host,
+    LOG_LEVEL: 'warn',
+  },
 });
