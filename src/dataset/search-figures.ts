@@ -44,12 +44,15 @@ function hasPrefix(words: string[], prefix: string): boolean {
   return words.some((word) => word.startsWith(prefix));
 }
 
-/** Returns the entry's rank, lowest first, or null when it does not match `queryWords`. */
-function rankEntry(entry: SearchEntry, queryWords: string[]): number | null {
-  const query = queryWords.join('');
+/** Returns the entry's rank, lowest first, or null when it does not match. `query` is the words joined. */
+function rankEntry(entry: SearchEntry, query: string, queryWords: string[]): number | null {
   if (entry.name === query) return 0;
   if (entry.otherNames.includes(query)) return 1;
   if (entry.name.startsWith(query)) return 2;
+
+  const isKnownWord = (word: string): boolean =>
+    hasPrefix(entry.searchWords, word) || hasPrefix(entry.disambiguatorWords, word);
+  if (!queryWords.every(isKnownWord)) return null;
 
   const remainingWords = queryWords.filter((word) => !hasPrefix(entry.nameWords, word));
   if (remainingWords.length === 0) return 3;
@@ -69,11 +72,13 @@ export function isQueryTooShort(query: string): boolean {
 /** Finds figures by word prefixes of their names and meanings. Exact names rank first. */
 export function searchFigures(query: string): Figure[] {
   if (isQueryTooShort(query)) return [];
-  const queryWords = splitIntoWords(query);
+  const words = splitIntoWords(query);
+  const joinedWords = words.join('');
+  const distinctWords = [...new Set(words)];
   searchIndex ??= chronologicalFigures.map(createSearchEntry);
   return searchIndex
     .flatMap((entry) => {
-      const rank = rankEntry(entry, queryWords);
+      const rank = rankEntry(entry, joinedWords, distinctWords);
       return rank === null ? [] : [{ figure: entry.figure, rank }];
     })
     .sort((first, second) => first.rank - second.rank)
