@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 
@@ -23,6 +24,10 @@ import (
 	"biblefamilytree/server/internal/verse"
 	"biblefamilytree/server/migrations"
 )
+
+// defaultGCPercent applies unless GOGC is set. The live heap is a few megabytes, so Go's default of
+// 100 would collect many times a second under load.
+const defaultGCPercent = 300
 
 var errUsage = errors.New(`usage:
   server serve
@@ -62,6 +67,10 @@ func serveAPI(ctx context.Context, variables map[string]string) error {
 	stores, storesErr := billing.LoadStores(variables, billing.LiveEndpoints, app.GetSystemTime)
 	if err := errors.Join(settingsErr, smtpErr, storesErr); err != nil {
 		return err
+	}
+
+	if variables["GOGC"] == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
