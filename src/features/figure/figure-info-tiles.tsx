@@ -12,7 +12,7 @@ import { formatApproximateYear } from '@/i18n/format-year';
 import { spacing } from '@/theme';
 
 const MAX_NAMED_BOOK_COUNT = 2;
-const MIN_TILE_WIDTH = 160;
+const MIN_TILE_WIDTH = 140;
 
 export function FigureInfoTiles({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');

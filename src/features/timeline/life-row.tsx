@@ -125,7 +125,12 @@ const styles = StyleSheet.create({
     width: 1.5,
     backgroundColor: colors.accent,
   },
-  age: { position: 'absolute', paddingHorizontal: 6 },
+  age: {
+    position: 'absolute',
+    marginHorizontal: 4,
+    paddingHorizontal: 2,
+    backgroundColor: colors.background,
+  },
   axis: {
     minHeight: 28,
     borderBottomWidth: 1,
