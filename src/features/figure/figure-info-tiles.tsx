@@ -17,8 +17,7 @@ const MIN_TILE_WIDTH = 140;
 export function FigureInfoTiles({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation('figure');
   const { approxYear, books } = figure;
-  const eraLabel =
-    approxYear === null ? t('era') : `${t('era')} · ${formatApproximateYear(approxYear)}`;
+  const eraLabel = approxYear === null ? t('era') : formatApproximateYear(approxYear);
   const bookSummary =
     books.length > MAX_NAMED_BOOK_COUNT
       ? t('bookCount', { count: books.length })

@@ -24,6 +24,8 @@ interface SetFiguresFieldProps {
 
 /** Below this distance a touch scrolls the list instead of starting the drag gesture. */
 const DRAG_ACTIVATION_DISTANCE = 10;
+/** The new order is reported when the drop's spring ends, so it must end before a tap on Save. */
+const DROP_ANIMATION = { energyThreshold: 0.001 };
 
 export function SetFiguresField({ control, header }: SetFiguresFieldProps): ReactElement {
   const { t } = useTranslation('studySets');
@@ -68,6 +70,7 @@ export function SetFiguresField({ control, header }: SetFiguresFieldProps): Reac
         data={figureIds}
         keyExtractor={(figureId) => figureId}
         renderItem={renderItem}
+        animationConfig={DROP_ANIMATION}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
