@@ -19,13 +19,17 @@ function getStorageKey(userId: string): string {
   return `${getUserKeyPrefix(userId)}entitlement`;
 }
 
-/** Resolves to null when no record exists, and rejects when the record is unreadable. */
+/** Resolves to null when the record is absent or malformed, and rejects when storage fails. */
 export async function readEntitlement(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<StoredEntitlement | null> {
   const text = await storage.getItem(getStorageKey(userId));
-  return text === null ? null : storedEntitlementSchema.parse(JSON.parse(text));
+  try {
+    return storedEntitlementSchema.nullable().parse(JSON.parse(text ?? 'null'));
+  } catch {
+    return null;
+  }
 }
 
 export function writeEntitlement(

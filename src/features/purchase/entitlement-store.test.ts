@@ -4,7 +4,7 @@ import { createEntitlementResponse, createErrorResponse } from '../../../dev/fak
 import type { FakeResponse } from '../../../dev/fake-network';
 import { createSignedInServices, type AccountTestServices } from '../../../test/signed-in-services';
 
-import { readEntitlement } from './entitlement-storage';
+import { readEntitlement, writeEntitlement } from './entitlement-storage';
 import { EntitlementStore } from './entitlement-store';
 
 const RECEIPT = { billingProvider: 'dev', receipt: 'success:1' };
@@ -96,6 +96,20 @@ describe('a receipt', () => {
       status: 'active',
       pendingReceipt: null,
     });
+  });
+
+  it('is verified once storage recovers from a failed read at launch', async () => {
+    const services = await createSignedInServices();
+    await writeEntitlement(services.storage, 'user-1', { status: 'none', pendingReceipt: RECEIPT });
+    const { getItem } = services.storage;
+    services.storage.getItem = (key) =>
+      key === 'user/user-1/entitlement' ? Promise.reject(new Error('read failed')) : getItem(key);
+    const store = await startStore(services);
+    services.storage.getItem = getItem;
+
+    await store.refresh();
+
+    expect(store.state.getState().status).toBe('active');
   });
 
   it('is verified when storage is full', async () => {

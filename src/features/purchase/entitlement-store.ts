@@ -49,6 +49,8 @@ export class EntitlementStore {
   private retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   private retryCount = 0;
   private isStopped = false;
+  /** While true, the stored record may hold a receipt that the state lacks, so it is not replaced. */
+  private hasReadFailed = false;
 
   constructor(
     private readonly session: Session | null,
@@ -90,6 +92,8 @@ export class EntitlementStore {
   /** Stores `receipt` before the first request, so that a restart resumes its verification. */
   async submitReceipt(receipt: Receipt): Promise<void> {
     this.retryCount = 0;
+    // `receipt` supersedes any stored one.
+    this.hasReadFailed = false;
     await this.saveChanges({ pendingReceipt: receipt, rejectionCode: null });
     await this.refresh();
   }
@@ -100,14 +104,34 @@ export class EntitlementStore {
 
   private async loadCachedRecord(): Promise<void> {
     if (this.session === null) return;
-    const record = await readEntitlement(this.storage, this.session.userId).catch(() => null);
+    const record = await this.readRecord(this.session.userId);
     this.state.setState({ ...record, isLoaded: true });
+  }
+
+  private async readRecord(userId: string): Promise<StoredEntitlement | null> {
+    try {
+      const record = await readEntitlement(this.storage, userId);
+      this.hasReadFailed = false;
+      return record;
+    } catch {
+      this.hasReadFailed = true;
+      return null;
+    }
+  }
+
+  /** Takes only the receipt, because the state's status can be newer than the stored one. */
+  private async recoverReceipt(userId: string): Promise<void> {
+    const record = await this.readRecord(userId);
+    this.state.setState((state) => ({
+      pendingReceipt: state.pendingReceipt ?? record?.pendingReceipt ?? null,
+    }));
   }
 
   private async runRefresh(): Promise<ApiErrorCode | null> {
     if (this.session === null || this.isStopped) return 'unauthenticated';
     clearTimeout(this.retryTimeoutId);
-    const { http } = this.session;
+    const { http, userId } = this.session;
+    if (this.hasReadFailed) await this.recoverReceipt(userId);
     const { pendingReceipt } = this.state.getState();
     const isConfirmed = pendingReceipt !== null && (await this.verifyReceipt(http, pendingReceipt));
     const errorCode = isConfirmed ? null : await this.fetchStatus(http);
@@ -156,6 +180,7 @@ export class EntitlementStore {
   private async saveChanges(changes: Partial<EntitlementState>): Promise<void> {
     if (this.session === null) return;
     this.state.setState(changes);
+    if (this.hasReadFailed) return;
     await writeEntitlement(this.storage, this.session.userId, this.state.getState()).catch(
       () => {},
     );
