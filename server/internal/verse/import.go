@@ -2,8 +2,10 @@ package verse
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"os"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -26,14 +28,14 @@ func ImportFile(ctx context.Context, db *gorm.DB, translationID api.TranslationI
 	if err != nil {
 		return 0, fmt.Errorf("%s: %w", path, err)
 	}
-	if err := checkEveryChapterPresent(verses); err != nil {
+	if err := checkCompleteness(verses); err != nil {
 		return 0, fmt.Errorf("%s: %w", path, err)
 	}
 	return len(verses), ReplaceTranslation(ctx, db, translationID, verses)
 }
 
-// checkEveryChapterPresent keeps a partial file from replacing a complete translation.
-func checkEveryChapterPresent(verses []Verse) error {
+// checkCompleteness keeps a partial file from replacing a complete translation.
+func checkCompleteness(verses []Verse) error {
 	isPresent := map[chapterKey]bool{}
 	for _, verse := range verses {
 		isPresent[chapterKey{verse.Book, verse.Chapter}] = true
@@ -45,5 +47,12 @@ func checkEveryChapterPresent(verses []Verse) error {
 			}
 		}
 	}
+	if !slices.ContainsFunc(verses, isFinalVerse) {
+		return errors.New("the file is incomplete: REV 22:21 is missing")
+	}
 	return nil
+}
+
+func isFinalVerse(verse Verse) bool {
+	return verse.Book == "REV" && verse.Chapter == 22 && verse.Number == 21
 }
