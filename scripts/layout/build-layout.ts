@@ -3,7 +3,7 @@ import type { TreeLayout } from '../../src/dataset/layout-types';
 import { convertToPoint, LANE_PITCH_X, LANE_PITCH_Y, NODE_HEIGHT, NODE_WIDTH } from './geometry';
 import type { Grid } from './grid';
 import type { LayoutSource } from './layout-source';
-import { placeFigures } from './placement';
+import { positionFigures } from './placement';
 import { convertToPolyline, removeCollinearPoints } from './polyline';
 import { routeEdges } from './route-edges';
 import { buildSegments } from './segments';
@@ -11,7 +11,7 @@ import { validateGrid } from './validate-grid';
 
 export function buildLayout(grid: Grid, source: LayoutSource): TreeLayout {
   validateGrid(grid, source);
-  const placement = placeFigures(grid, source);
+  const placement = positionFigures(grid, source);
   const routes = routeEdges(placement, source.relationships);
 
   return {

@@ -39,7 +39,10 @@ export function getCenter(centersByFigureId: Map<string, Cell>, figureId: string
 }
 
 /** Centers the caption over its figures, in the lane directly above them. */
-function placeCaption(caption: GridCaption, centersByFigureId: Map<string, Cell>): PlacedCaption {
+function positionCaption(
+  caption: GridCaption,
+  centersByFigureId: Map<string, Cell>,
+): PlacedCaption {
   const centers = caption.figureIds.map((id) => getCenter(centersByFigureId, id));
   const xs = centers.map((center) => center.x);
   const x = Math.round((Math.min(...xs) + Math.max(...xs)) / 2);
@@ -47,7 +50,7 @@ function placeCaption(caption: GridCaption, centersByFigureId: Map<string, Cell>
   return { ...caption, center: { x, y } };
 }
 
-export function placeFigures(grid: Grid, source: LayoutSource): Placement {
+export function positionFigures(grid: Grid, source: LayoutSource): Placement {
   const columns = grid.rows.flatMap((row) => Object.values(row.columns));
   const lineageX = SIDE_MARGIN - convertColumnToLanes(Math.min(...columns));
   const centersByFigureId = new Map<string, Cell>();
@@ -86,6 +89,6 @@ export function placeFigures(grid: Grid, source: LayoutSource): Placement {
       ]),
     ),
     eraSpans,
-    captions: grid.captions.map((caption) => placeCaption(caption, centersByFigureId)),
+    captions: grid.captions.map((caption) => positionCaption(caption, centersByFigureId)),
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, withOpacity } from '@/theme';
+import { colors, radii, applyOpacity } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 
@@ -12,7 +12,7 @@ interface IconTileProps {
 
 export function IconTile({ icon, color = 'accent' }: IconTileProps): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: withOpacity(colors[color], 0.12) }]}>
+    <View style={[styles.tile, { backgroundColor: applyOpacity(colors[color], 0.12) }]}>
       <Icon name={icon} size={20} color={color} />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, spacing, withOpacity } from '@/theme';
+import { colors, radii, spacing, applyOpacity } from '@/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -35,8 +35,8 @@ export function Notice({
   const { color, icon: defaultIcon } = SEVERITIES[severity];
   useAnnouncement(severity === 'error' ? (title ?? message) : undefined);
   const tint = {
-    borderColor: withOpacity(colors[color], 0.4),
-    backgroundColor: withOpacity(colors[color], 0.1),
+    borderColor: applyOpacity(colors[color], 0.4),
+    backgroundColor: applyOpacity(colors[color], 0.1),
   };
   return (
     <View style={[styles.notice, tint, style]}>

@@ -22,7 +22,7 @@ function createExcerpt(text: string): string {
 }
 
 /** A short first line that is followed by more text becomes the heading. */
-function previewStart(body: string): NotePreview {
+function createStartPreview(body: string): NotePreview {
   const text = body.trim();
   const lineEndIndex = text.search(/[\r\n]/);
   if (lineEndIndex === -1 || lineEndIndex > MAX_HEADING_LENGTH) {
@@ -40,7 +40,7 @@ export function createNotePreview(
   note: Pick<Note, 'body' | 'figureId'>,
   terms: string[],
 ): NotePreview {
-  const preview = previewStart(note.body);
+  const preview = createStartPreview(note.body);
   const [firstTerm] = terms;
   if (firstTerm === undefined) return preview;
 

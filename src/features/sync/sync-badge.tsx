@@ -7,7 +7,7 @@ import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
 import { Icon, type IconName } from '@/components/icon';
 import { useErrorMessage } from '@/services/api/use-error-message';
-import { type ColorName, colors, radii, spacing, withOpacity } from '@/theme';
+import { type ColorName, colors, radii, spacing, applyOpacity } from '@/theme';
 
 import type { SyncState } from './study-data';
 import { useSyncEngine } from './sync-context';
@@ -54,7 +54,7 @@ interface PillProps {
 
 function Pill({ icon, color, label }: PillProps): ReactElement {
   return (
-    <View style={[styles.pill, { borderColor: withOpacity(colors[color], 0.45) }]}>
+    <View style={[styles.pill, { borderColor: applyOpacity(colors[color], 0.45) }]}>
       <Icon name={icon} size={13} color={color} />
       <AppText variant="captionStrong" color={color}>
         {label}

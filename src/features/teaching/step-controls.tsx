@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { ProgressBar } from '@/components/progress-bar';
-import { colors, radii, spacing, withOpacity } from '@/theme';
+import { colors, radii, spacing, applyOpacity } from '@/theme';
 
 import type { Steps } from './use-steps';
 
@@ -53,7 +53,7 @@ export function StepControls({ steps }: { steps: Steps }): ReactElement {
   );
 }
 
-const INACTIVE_COLOR = withOpacity(colors.textMuted, 0.4);
+const INACTIVE_COLOR = applyOpacity(colors.textMuted, 0.4);
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingTop: spacing.xs },

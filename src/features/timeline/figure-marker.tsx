@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
 import type { Figure } from '@/dataset/types';
 import { formatApproximateYear } from '@/i18n/format-year';
-import { radii, sexColors, spacing, withOpacity } from '@/theme';
+import { radii, sexColors, spacing, applyOpacity } from '@/theme';
 
 import { LANE_HEIGHT, MARKER_HEIGHT, MARKER_WIDTH, type Marker } from './era-layout';
 
@@ -21,7 +21,7 @@ function getMarkerTop({ laneIndex }: Marker, scale: number): number {
 
 /** The line from the axis down to a marker. */
 export function MarkerStem({ marker, scale }: MarkerProps): ReactElement {
-  const backgroundColor = withOpacity(sexColors[marker.figure.sex].border, 0.35);
+  const backgroundColor = applyOpacity(sexColors[marker.figure.sex].border, 0.35);
   return (
     <View
       style={[

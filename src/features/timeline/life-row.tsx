@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
-import { colors, layout, radii, spacing, withOpacity } from '@/theme';
+import { colors, layout, radii, spacing, applyOpacity } from '@/theme';
 
 import { lastYear, type Life } from './lives';
 
@@ -15,7 +15,7 @@ const MAX_FONT_MULTIPLIER = 1.2;
 const BAR_COLORS = {
   selected: colors.accent,
   alive: colors.male,
-  other: withOpacity(colors.edge, 0.55),
+  other: applyOpacity(colors.edge, 0.55),
 };
 
 function toPercentage(yearCount: number): `${number}%` {

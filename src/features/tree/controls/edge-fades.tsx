@@ -2,11 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, withOpacity } from '@/theme';
+import { colors, applyOpacity } from '@/theme';
 
-const OPAQUE = withOpacity(colors.background, 0.94);
-const TRANSLUCENT = withOpacity(colors.background, 0.7);
-const TRANSPARENT = withOpacity(colors.background, 0);
+const OPAQUE = applyOpacity(colors.background, 0.94);
+const TRANSLUCENT = applyOpacity(colors.background, 0.7);
+const TRANSPARENT = applyOpacity(colors.background, 0);
 
 /** Fades the tree out under the controls at the top and bottom of the canvas. */
 export function EdgeFades(): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFigure } from '@/dataset/dataset';
 import type { LayoutNode } from '@/dataset/layout-types';
-import { colors, radii, withOpacity } from '@/theme';
+import { colors, radii, applyOpacity } from '@/theme';
 
 import { getNode } from '../tree-layout';
 
@@ -43,6 +43,6 @@ export function DetailLayer({ nodes, scene, onOpenFigure }: DetailLayerProps): R
 const styles = StyleSheet.create({
   halo: {
     borderRadius: radii.card,
-    boxShadow: `0 0 0 4px ${withOpacity(colors.accent, 0.25)}, 0 0 24px 4px ${withOpacity(colors.accent, 0.35)}`,
+    boxShadow: `0 0 0 4px ${applyOpacity(colors.accent, 0.25)}, 0 0 24px 4px ${applyOpacity(colors.accent, 0.35)}`,
   },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, withOpacity } from '@/theme';
+import { colors, applyOpacity } from '@/theme';
 
 import { treeLayout } from '../tree-layout';
 
@@ -22,6 +22,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -OVERHANG,
     right: -OVERHANG,
-    backgroundColor: withOpacity(colors.surface, 0.3),
+    backgroundColor: applyOpacity(colors.surface, 0.3),
   },
 });

@@ -10,7 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { colors, withOpacity } from '@/theme';
+import { colors, applyOpacity } from '@/theme';
 
 import { getPathLines, type PathLine, type TreePath } from '../highlight/tree-path';
 
@@ -99,7 +99,7 @@ function GoldLine({ line, startLength, drawnLength }: GoldLineProps): ReactEleme
 
 const styles = StyleSheet.create({
   line: { backgroundColor: colors.accent },
-  glow: { flex: 1, backgroundColor: withOpacity(colors.accent, 0.2) },
+  glow: { flex: 1, backgroundColor: applyOpacity(colors.accent, 0.2) },
   verticalGlow: { marginHorizontal: -GLOW_WIDTH },
   horizontalGlow: { marginVertical: -GLOW_WIDTH },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { LayoutNode } from '@/dataset/layout-types';
-import { colors, radii, withOpacity } from '@/theme';
+import { colors, radii, applyOpacity } from '@/theme';
 
 import { getNodeStyle } from './node-appearance';
 
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   overlay: {
     ...getNodeStyle({ x: 0, y: 0 }),
     borderRadius: radii.card,
-    backgroundColor: withOpacity(colors.textPrimary, 0.16),
+    backgroundColor: applyOpacity(colors.textPrimary, 0.16),
     pointerEvents: 'none',
   },
 });

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { LayoutNode } from '@/dataset/layout-types';
-import { colors, withOpacity } from '@/theme';
+import { colors, applyOpacity } from '@/theme';
 
 import { treeLayout } from '../tree-layout';
 import { isOverviewZoom, MIN_DETAIL_ZOOM, type Viewport } from '../viewport/viewport';
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     marginTop: -treeHeight / 2,
   },
   // Dims every edge without redrawing an Svg.
-  edgeScrim: { backgroundColor: withOpacity(colors.background, 1 - DIMMED_OPACITY) },
+  edgeScrim: { backgroundColor: applyOpacity(colors.background, 1 - DIMMED_OPACITY) },
   overview: { pointerEvents: 'none' },
 });
